@@ -1,0 +1,3 @@
+export * from './course';
+export * from './starter-courses';
+export * from './tee';

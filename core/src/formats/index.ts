@@ -1,0 +1,11 @@
+export * from './bets';
+export * from './match-play';
+export * from './presses';
+export * from './ranking';
+export * from './result';
+export * from './score-round';
+export * from './scored-ball';
+export * from './stableford';
+export * from './waiting';
+export { findWolfPick } from './wolf';
+export * from './lineup-text';

@@ -1,0 +1,91 @@
+import { getItem } from '../collections';
+import { formatCount } from '../format-text';
+import type { WolfMatch } from '../rounds/match';
+import type { PublicRound, WolfPick } from '../rounds/round';
+import { formatRankingHeadline, getLeaderIds, NO_RESULT, NOT_STARTED, rankBallTotals } from './ranking';
+import type { WolfHole, WolfResult } from './result';
+import { countEnteredHoles, getBestNetScore, type ScoredBall } from './scored-ball';
+import { settlePairwise } from './settlement';
+
+const LONE_WOLF_POINTS = 2;
+
+function scoreWolfHole(balls: readonly ScoredBall[], holeIndex: number, { wolfId, partnerId }: WolfPick): WolfHole {
+  const wolfSide = balls.filter((ball) => ball.id === wolfId || ball.id === partnerId);
+  const opponents = balls.filter((ball) => !wolfSide.includes(ball));
+  const wolfMargin = getBestNetScore(opponents, holeIndex) - getBestNetScore(wolfSide, holeIndex);
+  if (wolfMargin === 0) return { wolfId, partnerId, winnerIds: [], pointsPerWinner: 0 };
+  const winnerIds = (wolfMargin > 0 ? wolfSide : opponents).map((ball) => ball.id);
+  return { wolfId, partnerId, winnerIds, pointsPerWinner: wolfMargin > 0 && partnerId === null ? LONE_WOLF_POINTS : 1 };
+}
+
+function sumWolfPoints(playerIds: readonly string[], holes: readonly WolfHole[]): number[] {
+  return playerIds.map((playerId) =>
+    holes.reduce((total, hole) => (hole.winnerIds.includes(playerId) ? total + hole.pointsPerWinner : total), 0),
+  );
+}
+
+/** A tie for last place goes to the player earliest in the tee order. */
+function findWolfId(
+  match: WolfMatch,
+  holeIndex: number,
+  holeCount: number,
+  countedHoles: readonly WolfHole[],
+): string | null {
+  const { playerIds } = match;
+  const isLeftoverHole = holeIndex >= holeCount - (holeCount % playerIds.length);
+  if (!match.isLastPlaceWolf || !isLeftoverHole) return getItem(playerIds, holeIndex % playerIds.length);
+  if (countedHoles.length < holeIndex) return null;
+  const totals = sumWolfPoints(playerIds, countedHoles);
+  return getItem(playerIds, totals.indexOf(Math.min(...totals)));
+}
+
+/** Ignores a stored pick that a correction or a line-up change has invalidated. */
+export function findWolfPick(
+  round: PublicRound,
+  match: WolfMatch,
+  hole: number,
+  wolfId: string | null,
+): WolfPick | undefined {
+  return round.wolfPicks.find(
+    (pick) =>
+      pick.hole === hole &&
+      pick.matchId === match.id &&
+      pick.wolfId === wolfId &&
+      (pick.partnerId === null || match.playerIds.includes(pick.partnerId)),
+  );
+}
+
+export function scoreWolf(round: PublicRound, match: WolfMatch, balls: ScoredBall[]): WolfResult {
+  const holeCount = round.holes.length;
+  const enteredCount = countEnteredHoles(balls, holeCount);
+  const holes: WolfHole[] = [];
+  const wolfIds: (string | null)[] = [];
+  for (let holeIndex = 0; holeIndex < holeCount; holeIndex++) {
+    const wolfId = findWolfId(match, holeIndex, holeCount, holes);
+    wolfIds.push(wolfId);
+    if (holeIndex >= enteredCount || holes.length < holeIndex) continue;
+    const pick = findWolfPick(round, match, getItem(round.holes, holeIndex), wolfId);
+    if (pick) holes.push(scoreWolfHole(balls, holeIndex, pick));
+  }
+
+  const standings = rankBallTotals(balls, sumWolfPoints(match.playerIds, holes));
+  const isFinal = holes.length === holeCount || round.ending !== null;
+  const isVoid = isFinal && holes.length === 0;
+  const emptyHeadline = isVoid ? NO_RESULT : NOT_STARTED;
+  const totalText = `with ${formatCount(getItem(standings, 0).total, 'point')}`;
+
+  return {
+    kind: 'wolf',
+    matchId: match.id,
+    balls,
+    holesCounted: holes.length,
+    isFinal,
+    isVoid,
+    headline: holes.length === 0 ? emptyHeadline : formatRankingHeadline(round, standings, isFinal, totalText),
+    leaderIds: getLeaderIds(standings),
+    points: settlePairwise(standings, match.stake),
+    holes,
+    wolfIds,
+    standings,
+  };
+}

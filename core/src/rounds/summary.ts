@@ -1,0 +1,53 @@
+import { getItem } from '../collections';
+import type { Points, RoundResult, RoundStatus } from '../formats/result';
+import { findPlayerSide, getMatchPlayerIds, getMatchTitle, type Side } from './match';
+import type { Round } from './round';
+
+export interface MatchSummary {
+  id: string;
+  title: string;
+  playerIds: string[];
+  headline: string;
+  isFinal: boolean;
+  leaderIds: string[];
+  /** Null when the match is level or does not have exactly two sides. */
+  leadingSide: Side | null;
+}
+
+/** The stored result of a round, and all that a list row shows. */
+export interface RoundSummary {
+  id: string;
+  courseName: string;
+  date: string;
+  status: RoundStatus;
+  holeCount: number;
+  players: { id: string; name: string; userId: string | null }[];
+  matches: MatchSummary[];
+  points: Points;
+}
+
+export function summarizeRound(round: Round, result: RoundResult): RoundSummary {
+  const matches = round.matches.map((match, index): MatchSummary => {
+    const { headline, isFinal, leaderIds } = getItem(result.matches, index);
+    const leadingSide = findPlayerSide(match, leaderIds[0]);
+    return {
+      id: match.id,
+      title: getMatchTitle(match),
+      playerIds: getMatchPlayerIds(match),
+      headline,
+      isFinal,
+      leaderIds,
+      leadingSide,
+    };
+  });
+  return {
+    id: round.id,
+    courseName: round.courseName,
+    date: round.date,
+    status: result.status,
+    holeCount: round.holes.length,
+    players: round.players.map(({ id, name, userId }) => ({ id, name, userId })),
+    matches,
+    points: result.points,
+  };
+}
