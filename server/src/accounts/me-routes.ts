@@ -1,0 +1,16 @@
+import { profileSchema } from '@golf/core';
+import { Hono } from 'hono';
+import type { AppEnv } from '../http/env';
+import { validateInput } from '../http/validation';
+import { requireUser } from './sessions';
+import { getUser, saveProfile } from './users';
+
+export const meRoutes = new Hono<AppEnv>()
+  .get('/', requireUser, async (context) => {
+    return context.json(await getUser(context.var.services, context.var.userId));
+  })
+  .put('/', requireUser, validateInput('json', profileSchema), async (context) => {
+    const { services, userId } = context.var;
+    await saveProfile(services, userId, context.req.valid('json'));
+    return context.json(await getUser(services, userId));
+  });

@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+import type { Knex } from 'knex';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export async function migrateDatabase(db: Knex): Promise<void> {
+  // knex's own lock fails instead of waiting, so an advisory lock queues processes that start together.
+  await db.transaction(async (lockHolder) => {
+    await lockHolder.raw(`select pg_advisory_xact_lock(hashtext('migrations'))`);
+    await db.migrate.latest({ directory: MIGRATIONS_DIRECTORY, loadExtensions: ['.ts'] });
+  });
+}

@@ -1,0 +1,7 @@
+import type { Services } from '../services';
+
+export interface AppEnv {
+  Variables: {
+    services: Services;
+  };
+}

@@ -1,0 +1,13 @@
+import type { Feature } from '../feature';
+import type { Services } from '../services';
+
+const EXPIRING_TABLES = ['follow_codes', 'mailed_codes', 'rate_limits'];
+
+async function deleteExpiredRows({ db, clock }: Services): Promise<void> {
+  for (const table of EXPIRING_TABLES) await db(table).where('expires_at', '<=', clock.now()).delete();
+}
+
+export const cleanupFeature: Feature = {
+  jobs: { deleteExpiredRows },
+  crontab: '17 * * * * deleteExpiredRows',
+};

@@ -1,0 +1,25 @@
+import type { ChannelMessage } from '@golf/core';
+import type { Knex } from 'knex';
+
+export const NOTIFY_CHANNEL = 'realtime';
+
+export type RealtimeNotification =
+  { type: 'message'; channel: string; message: ChannelMessage } | { type: 'reauthorize'; channel: string };
+
+export function getUserChannel(userId: string): string {
+  return `user:${userId}`;
+}
+
+async function sendNotification(db: Knex, notification: RealtimeNotification): Promise<void> {
+  await db.raw('select pg_notify(?, ?)', [NOTIFY_CHANNEL, JSON.stringify(notification)]);
+}
+
+/** Sends `message` to the channel's sockets on every process, once the transaction commits. */
+export function publishMessage(db: Knex, channel: string, message: ChannelMessage): Promise<void> {
+  return sendNotification(db, { type: 'message', channel, message });
+}
+
+/** Makes the channel's sockets repeat their authorization. A user's channel covers all of that user's sockets. */
+export function reauthorizeSockets(db: Knex, channel: string): Promise<void> {
+  return sendNotification(db, { type: 'reauthorize', channel });
+}

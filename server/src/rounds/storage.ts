@@ -1,0 +1,60 @@
+import { ApiError, type Round } from '@golf/core';
+import type { Knex } from 'knex';
+import { queryRows } from '../database/query';
+import type { FollowCode } from '../follow/follow-codes';
+
+export interface StoredRound {
+  round: Round;
+  version: number;
+  invitationToken: string;
+  followCode: FollowCode | null;
+}
+
+interface RoundRow {
+  state: Round | null;
+  version: number;
+  invitation_token: string;
+  code: string | null;
+  expires_at: Date | null;
+}
+
+const SELECT_ROUND = `
+  select state, version, invitation_token, code, expires_at
+  from rounds left join follow_codes on target_id = rounds.id and target_type = 'round'
+  where rounds.id = :roundId`;
+
+export function createRoundNotFoundError(): ApiError {
+  return new ApiError('notFound', 'We couldn’t find that round.');
+}
+
+async function selectRound(db: Knex, sql: string, roundId: string): Promise<StoredRound | null> {
+  const [row] = await queryRows<RoundRow>(db, sql, { roundId });
+  if (!row) return null;
+  if (row.state === null) throw new ApiError('gone', 'This round was deleted.');
+  return {
+    round: row.state,
+    version: row.version,
+    invitationToken: row.invitation_token,
+    followCode: row.code === null ? null : { code: row.code, expiresAt: row.expires_at },
+  };
+}
+
+/** Throws `notFound`, or `gone` for a deleted round. */
+export async function getStoredRound(db: Knex, roundId: string): Promise<StoredRound> {
+  const storedRound = await selectRound(db, SELECT_ROUND, roundId);
+  if (!storedRound) throw createRoundNotFoundError();
+  return storedRound;
+}
+
+/** Like `getStoredRound`, and holds the row lock until `trx` ends. */
+export async function lockRound(trx: Knex.Transaction, roundId: string): Promise<StoredRound> {
+  const storedRound = await selectRound(trx, `${SELECT_ROUND} for no key update of rounds`, roundId);
+  if (!storedRound) throw createRoundNotFoundError();
+  return storedRound;
+}
+
+/** Locks `roundId` whether or not its row exists, so that concurrent creates run one after the other. */
+export async function lockRoundForCreation(trx: Knex.Transaction, roundId: string): Promise<StoredRound | null> {
+  await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [roundId]);
+  return selectRound(trx, `${SELECT_ROUND} for no key update of rounds`, roundId);
+}

@@ -1,0 +1,127 @@
+import { ApiError, applyOp, opSchema } from '@golf/core';
+import type {
+  Actor,
+  Op,
+  OpContext,
+  OpOutcome,
+  OpResult,
+  Round,
+  RoundSnapshot,
+  SyncReply,
+  SyncRequest,
+} from '@golf/core';
+import type { Knex } from 'knex';
+import { isFollowCodeValid } from '../follow/follow-codes';
+import { describeValidationError } from '../http/validation';
+import type { Services } from '../services';
+import { isPlayerCountAllowed, PLAYER_LIMIT_MESSAGE, requireRoundAccess, unlinkUnauthorizedAccounts } from './access';
+import { findOutcomes, saveOutcomes } from './op-outcomes';
+import { saveRound, type ScoreChange } from './save-round';
+import { createRoundNotFoundError, getStoredRound, lockRound, lockRoundForCreation, type StoredRound } from './storage';
+
+function toSnapshot(
+  { round, version, followCode, invitationToken }: StoredRound,
+  actor: Actor,
+  now: Date,
+): RoundSnapshot {
+  return {
+    round,
+    version,
+    followCode: followCode && isFollowCodeValid(followCode, now) ? followCode.code : null,
+    invitationToken: actor.type === 'user' ? invitationToken : null,
+  };
+}
+
+/** Moves `updatedAt` from the sender's clock to the server's, and caps it at `now`. */
+function correctClock(op: Op, sentAt: number, now: Date): Op {
+  const ageMs = Math.max(0, sentAt - op.updatedAt);
+  return { ...op, updatedAt: Math.max(0, now.getTime() - ageMs) };
+}
+
+/** Runs `applyOp`, then the checks that need the database. */
+async function applyAuthorizedOp(
+  trx: Knex.Transaction,
+  round: Round | null,
+  op: Op,
+  context: OpContext,
+  now: Date,
+): Promise<OpResult> {
+  const result = applyOp(round, op, context);
+  const { actor } = context;
+  const addsPlayers = round === null || op.type === 'addPlayer';
+  if (result.status !== 'applied' || !addsPlayers || actor.type !== 'user') return result;
+
+  if (!(await isPlayerCountAllowed(trx, result.round, actor.userId, now)))
+    return { status: 'refused', reason: PLAYER_LIMIT_MESSAGE };
+  return { status: 'applied', round: await unlinkUnauthorizedAccounts(trx, round, result.round, actor.userId) };
+}
+
+/** A round that cannot be created whole is not created at all, so that the phone keeps its entire queue. */
+function throwIfCreationRefused(round: Round | null, reason: string): void {
+  if (reason === PLAYER_LIMIT_MESSAGE) throw new ApiError('subscriptionRequired', reason);
+  if (round === null) throw new ApiError('invalid', reason);
+}
+
+function findScoreChange(round: Round, appliedOps: readonly Op[]): ScoreChange | undefined {
+  const [op] = appliedOps;
+  if (appliedOps.length !== 1 || op?.type !== 'score') return undefined;
+  const cell = round.scores[op.ballId]?.[op.hole];
+  return cell && { roundPlayerId: op.ballId, hole: op.hole, ...cell };
+}
+
+async function applyBatch(
+  services: Services,
+  trx: Knex.Transaction,
+  context: OpContext,
+  request: SyncRequest,
+  now: Date,
+): Promise<SyncReply> {
+  const { roundId, actor } = context;
+  const hasCreateOp = request.ops.some((op) => op.type === 'create');
+  const previous = hasCreateOp ? await lockRoundForCreation(trx, roundId) : await lockRound(trx, roundId);
+  if (previous) await requireRoundAccess(trx, previous.round, actor);
+
+  const outcomesByOpId = await findOutcomes(
+    trx,
+    roundId,
+    request.ops.map((op) => op.id),
+  );
+  const newOutcomes: OpOutcome[] = [];
+  const appliedOps: Op[] = [];
+  let round = previous?.round ?? null;
+  for (const rawOp of request.ops) {
+    if (outcomesByOpId.has(rawOp.id)) continue;
+    const { data: op, error } = opSchema.safeParse(rawOp);
+    const result: OpResult = op
+      ? await applyAuthorizedOp(trx, round, correctClock(op, request.sentAt, now), context, now)
+      : { status: 'refused', reason: describeValidationError(error) };
+    if (result.status === 'refused' && !previous) throwIfCreationRefused(round, result.reason);
+    if (result.status === 'applied' && op) {
+      round = result.round;
+      appliedOps.push(op);
+    }
+    const outcome: OpOutcome =
+      result.status === 'refused' ? { opId: rawOp.id, ...result } : { opId: rawOp.id, status: result.status };
+    outcomesByOpId.set(rawOp.id, outcome);
+    newOutcomes.push(outcome);
+  }
+
+  const current =
+    round && appliedOps.length > 0
+      ? await saveRound(services, trx, previous, round, findScoreChange(round, appliedOps))
+      : previous;
+  if (!current) throw createRoundNotFoundError();
+  await saveOutcomes(trx, roundId, newOutcomes);
+  const outcomes = request.ops.flatMap((op) => outcomesByOpId.get(op.id) ?? []);
+  return { outcomes, snapshot: toSnapshot(current, actor, now), serverTime: now.getTime() };
+}
+
+/** Applies a batch of ops and their acknowledgements in one transaction. An empty batch only reads. */
+export async function syncRound(services: Services, context: OpContext, request: SyncRequest): Promise<SyncReply> {
+  const now = services.clock.now();
+  if (request.ops.length > 0) return services.db.transaction((trx) => applyBatch(services, trx, context, request, now));
+
+  const storedRound = await getStoredRound(services.db, context.roundId);
+  await requireRoundAccess(services.db, storedRound.round, context.actor);
+  return { outcomes: [], snapshot: toSnapshot(storedRound, context.actor, now), serverTime: now.getTime() };
+}

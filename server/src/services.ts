@@ -1,0 +1,25 @@
+import type { Knex } from 'knex';
+import type { Logger } from 'pino';
+import type { SessionTokens } from './accounts/session-tokens';
+import type { Feature } from './feature';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What an entry point hands to `startServer`. */
+export interface ExternalServices {
+  settings: Settings;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+}
+
+/** What routes and jobs use. */
+export interface Services extends ExternalServices {
+  db: Knex;
+  sessionTokens: SessionTokens;
+  features: readonly Feature[];
+}
