@@ -1,0 +1,4 @@
+import { startApp } from '../src/start-app';
+import { createBrowserServices } from './services';
+
+startApp(createBrowserServices());

@@ -1,0 +1,1 @@
+module.exports = require('../browser/create-metro-config').createMetroConfig(__dirname);

@@ -1,0 +1,22 @@
+import { requireDefined } from '@golf/core';
+import { openAsync } from '@op-engineering/op-sqlite';
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '../src/services/services';
+import { createNetwork } from './network';
+import { sessionStorage } from './session-storage';
+import { sharing } from './sharing';
+
+export function createPhoneServices(): Services {
+  const serverUrl = requireDefined<string>(process.env.EXPO_PUBLIC_SERVER_URL, 'EXPO_PUBLIC_SERVER_URL').replace(
+    /\/$/,
+    '',
+  );
+  return {
+    serverUrl,
+    createId: randomUUID,
+    openDatabase: (name) => openAsync({ name }),
+    sessionStorage,
+    network: createNetwork(serverUrl),
+    sharing,
+  };
+}

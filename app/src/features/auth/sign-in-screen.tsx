@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import Radio from 'lucide-react-native/icons/radio';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useSessionStore } from '../../account/context';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { ChoiceGroup, type Choice } from '../../ui/choice-group';
+import { FlagArt } from '../../ui/flag-art';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { createThemedStyles, SPACING } from '../../ui/theme';
+import { CodeScreen } from './code-screen';
+import { CredentialsForm, type AuthMode, type Credentials } from './credentials-form';
+
+const MODE_CHOICES: Choice<AuthMode>[] = [
+  { value: 'signIn', label: 'Sign in' },
+  { value: 'signUp', label: 'Create account' },
+];
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: { backgroundColor: colors.band, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  content: { padding: SPACING.lg },
+}));
+
+export const SignInScreen = observer(function SignInScreen(): ReactNode {
+  const styles = useStyles();
+  const { wasTokenRefused } = useSessionStore();
+  const [mode, setMode] = useState<AuthMode>('signIn');
+  const [credentials, setCredentials] = useState<Credentials>({ email: '', password: '' });
+  const [isAwaitingCode, setIsAwaitingCode] = useState(false);
+
+  if (isAwaitingCode && mode !== 'signIn')
+    return <CodeScreen credentials={credentials} purpose={mode} onBack={() => setIsAwaitingCode(false)} />;
+
+  const handleCodeSent = (sentCredentials: Credentials): void => {
+    setCredentials(sentCredentials);
+    setIsAwaitingCode(true);
+  };
+  return (
+    <Screen title="Golf Match" layout="flush">
+      <Row style={styles.hero}>
+        <Column gap="xs" isFlexible>
+          <Text variant="display" color="onBand">
+            Who’s up?
+          </Text>
+          <Text color="onBandMuted">Every game you play with friends, scored live, with or without a signal.</Text>
+        </Column>
+        <FlagArt size={112} isOnBand />
+      </Row>
+      <Column gap="lg" style={styles.content}>
+        {wasTokenRefused && (
+          <Banner message="You were signed out. Sign in again, and any scores saved on this phone will be sent." />
+        )}
+        <ChoiceGroup label="Account" isLabelHidden choices={MODE_CHOICES} value={mode} onChange={setMode} />
+        {mode === 'resetPassword' && <Text>Choose a new password, and we’ll e-mail a code to confirm it.</Text>}
+        <CredentialsForm mode={mode} defaultValues={credentials} onCodeSent={handleCodeSent} />
+        {mode === 'signIn' && (
+          <Button label="Forgot your password?" variant="plain" onPress={() => setMode('resetPassword')} />
+        )}
+        <Button label="Follow with a code" variant="secondary" icon={Radio} onPress={() => router.push('/follow')} />
+      </Column>
+    </Screen>
+  );
+});

@@ -1,0 +1,57 @@
+import { createPlayingOrder, getCourseHandicap, getItem, getTee, sumNumbers, type Tee } from '@golf/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useUser } from '../../account/context';
+import { Button } from '../../ui/button';
+import { Panel } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { showError } from '../../ui/toasts';
+import { CourseHandicapFigure } from './course-handicap-figure';
+import { getStepLabel } from './steps';
+
+export interface TeeSelection {
+  teeId: string;
+  holes: number[];
+}
+
+interface TeeStepProps {
+  courseName: string;
+  tees: Tee[];
+  defaultTeeId?: string;
+  onSubmit(selection: TeeSelection): Promise<void>;
+  onBack(): void;
+}
+
+export function TeeStep({ courseName, tees, defaultTeeId, onSubmit, onBack }: TeeStepProps): ReactNode {
+  const { handicapIndex } = useUser();
+  const [teeId, setTeeId] = useState(defaultTeeId ?? getItem(tees, 0).id);
+  const { mutate, isPending } = useMutation({ mutationFn: onSubmit, onError: showError });
+  const holes = createPlayingOrder(getTee({ tees }, teeId).pars.length === 9 ? 9 : 18, 1);
+  return (
+    <Screen
+      overline={getStepLabel('tee')}
+      title="Pick a tee"
+      onBack={onBack}
+      footer={<Button label="Next: players" isBusy={isPending} onPress={() => mutate({ teeId, holes })} />}
+    >
+      <Section title={courseName}>
+        <Panel role="radiogroup" aria-label="Tee">
+          {tees.map((tee) => (
+            <ListRow
+              key={tee.id}
+              title={tee.name}
+              subtitle={`${tee.rating.toFixed(1)} / ${tee.slope} · Par ${sumNumbers(tee.pars)}`}
+              trailing={
+                <CourseHandicapFigure courseHandicap={getCourseHandicap(handicapIndex, tee, tee.pars.length)} />
+              }
+              isSelected={tee.id === teeId}
+              onPress={() => setTeeId(tee.id)}
+            />
+          ))}
+        </Panel>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { HiddenRoundsScreen as default } from '../../features/rounds/hidden-rounds-screen';

@@ -1,0 +1,1 @@
+export { RoundRedirect as default } from '../../../../features/rounds/round-redirect';

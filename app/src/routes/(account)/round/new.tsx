@@ -1,0 +1,1 @@
+export { NewRoundScreen as default } from '../../../features/setup/new-round-screen';

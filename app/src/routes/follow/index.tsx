@@ -1,0 +1,1 @@
+export { FollowCodeScreen as default } from '../../features/follow/follow-code-screen';

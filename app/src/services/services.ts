@@ -1,0 +1,37 @@
+import type { SqliteConnection } from '../storage/local-database';
+
+export interface SessionStorage {
+  loadSession(): Promise<string | null>;
+  saveSession(json: string): Promise<void>;
+  clearSession(): Promise<void>;
+}
+
+export interface Network {
+  /** Calls `listener` when a connection becomes available. Returns the unsubscribe function. */
+  subscribeToOnline(listener: () => void): () => void;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+  encoding: 'utf8' | 'base64';
+}
+
+export interface Sharing {
+  shareLink(url: string): Promise<'shared' | 'copied'>;
+  /** Opens the share sheet on a phone, and downloads the file in a browser. */
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+/** Everything platform-specific. Each entry point builds one and hands it to `startApp`. */
+export interface Services {
+  /** The origin of the API and of shared links, without a trailing slash. */
+  serverUrl: string;
+  createId(): string;
+  /** Calls `onLocked` when another browser tab holds the storage; the promise resolves once it lets go. */
+  openDatabase(fileName: string, onLocked: (lock: { takeOver(): void }) => void): Promise<SqliteConnection>;
+  sessionStorage: SessionStorage;
+  network: Network;
+  sharing: Sharing;
+}

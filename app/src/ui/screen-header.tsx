@@ -1,0 +1,55 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Text } from './text';
+import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING } from './theme';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A short line above the title. */
+  overline?: string;
+  /** Shows a back button. */
+  onBack?(): void;
+  /** Controls at the right of the header; give icons the colour `onBand`. */
+  actions?: ReactNode;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  band: { backgroundColor: colors.band },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 56,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+  },
+  titles: { flex: 1, minWidth: 0 },
+  indented: { paddingLeft: SPACING.md },
+}));
+
+export function ScreenHeader({ title, overline, onBack, actions }: ScreenHeaderProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.band, { paddingTop: useSafeAreaInsets().top }]}>
+      <View style={styles.content}>
+        {onBack && <IconButton icon={ChevronLeft} label="Back" color="onBand" onPress={onBack} />}
+        <View style={[styles.titles, !onBack && styles.indented]}>
+          {overline ? (
+            <Text variant="label" color="accent" numberOfLines={1}>
+              {overline}
+            </Text>
+          ) : null}
+          <Text variant={onBack ? 'heading' : 'title'} color="onBand" role="heading" aria-level={1} numberOfLines={1}>
+            {title}
+          </Text>
+        </View>
+        {actions}
+      </View>
+    </View>
+  );
+}

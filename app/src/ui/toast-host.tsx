@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Toaster } from 'sonner-native';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './theme';
+
+/** Clears the tab bar and screen footers. */
+const BOTTOM_OFFSET = 136;
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: { backgroundColor: colors.bandRaised, borderRadius: RADIUS.control },
+  title: { ...TYPOGRAPHY.body, fontWeight: 'normal', color: colors.onBand },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 0,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.accent,
+  },
+  actionLabel: { ...TYPOGRAPHY.bodyStrong, fontWeight: 'normal', color: colors.onAccent },
+}));
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Toaster
+      theme="dark"
+      position="bottom-center"
+      offset={BOTTOM_OFFSET}
+      visibleToasts={2}
+      toastOptions={{
+        style: styles.toast,
+        titleStyle: styles.title,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: styles.actionLabel,
+      }}
+    />
+  );
+}
