@@ -1,5 +1,12 @@
 import type { Network, Services, SessionStorage } from '../src/services/services';
 import { openDatabase } from './database';
+import { device } from './device';
+import { location } from './location';
+import { photos } from './photos';
+import { notifications } from './notifications';
+import { socialSignIn } from './social-sign-in';
+import { dateTimePicker } from './date-time-picker';
+import { purchases } from './purchases';
 import { sharing } from './sharing';
 
 const SESSION_KEY = 'session';
@@ -25,5 +32,12 @@ export function createBrowserServices(): Services {
     sessionStorage,
     network,
     sharing,
+    device,
+    location,
+    photos,
+    notifications,
+    socialSignIn,
+    dateTimePicker,
+    purchases,
   };
 }

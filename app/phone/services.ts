@@ -4,6 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../src/services/services';
 import { createNetwork } from './network';
 import { sessionStorage } from './session-storage';
+import { device } from './device';
+import { location } from './location';
+import { photos } from './photos';
+import { notifications } from './notifications';
+import { socialSignIn } from './social-sign-in';
+import { dateTimePicker } from './date-time-picker';
+import { purchases } from './purchases';
 import { sharing } from './sharing';
 
 export function createPhoneServices(): Services {
@@ -18,5 +25,12 @@ export function createPhoneServices(): Services {
     sessionStorage,
     network: createNetwork(serverUrl),
     sharing,
+    device,
+    location,
+    photos,
+    notifications,
+    socialSignIn,
+    dateTimePicker,
+    purchases,
   };
 }

@@ -46,4 +46,10 @@ export interface Feature {
   channels?: Record<string, ChannelAuthorizer>;
   /** Runs in the transaction of every round write, so it must not query unless the change concerns it. */
   onRoundChange?(services: Services, trx: Knex.Transaction, change: RoundChange): Promise<void>;
+  /** Returns the feature's part of the user's data export, by section name. */
+  exportUserData?(services: Services, userId: string): Promise<Record<string, unknown>>;
+  /** Runs before the user's row is deleted, for whatever the foreign keys do not cover. */
+  onAccountDeletion?(services: Services, trx: Knex.Transaction, userId: string): Promise<void>;
+  /** Runs when an account claims a guest's history, before the guest's rounds are rewritten. */
+  onGuestClaim?(services: Services, trx: Knex.Transaction, guestId: string, userId: string): Promise<void>;
 }

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { COURSE_SETTINGS } from './courses/settings';
+import { SOCIAL_SIGN_IN_SETTINGS } from './social-sign-in/settings';
+import { SUBSCRIPTION_SETTINGS } from './subscriptions/settings';
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -9,6 +12,9 @@ const settingsSchema = z.object({
   UPLOAD_DIRECTORY: z.string().default('uploads'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...COURSE_SETTINGS,
+  ...SOCIAL_SIGN_IN_SETTINGS,
+  ...SUBSCRIPTION_SETTINGS,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,10 @@
 import type { SqliteConnection } from '../storage/local-database';
+import type { LocationService } from './location';
+import type { PhotoService } from './photos';
+import type { NotificationService } from './notifications';
+import type { SocialSignInService } from './social-sign-in';
+import type { DateTimePickerService } from './date-time-picker';
+import type { PurchaseService } from './purchases';
 
 export interface SessionStorage {
   loadSession(): Promise<string | null>;
@@ -24,6 +30,14 @@ export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+export interface Device {
+  playScoreHaptic(): void;
+  /** Returns the function that lets the screen sleep again. */
+  keepScreenAwake(): () => void;
+  /** Enters landscape on a phone and full screen in a browser, which needs a tap. Returns the function that leaves it. */
+  enterPresentationMode(): () => void;
+}
+
 /** Everything platform-specific. Each entry point builds one and hands it to `startApp`. */
 export interface Services {
   /** The origin of the API and of shared links, without a trailing slash. */
@@ -34,4 +48,11 @@ export interface Services {
   sessionStorage: SessionStorage;
   network: Network;
   sharing: Sharing;
+  device: Device;
+  location: LocationService;
+  photos: PhotoService;
+  notifications: NotificationService;
+  socialSignIn: SocialSignInService;
+  dateTimePicker: DateTimePickerService;
+  purchases: PurchaseService;
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import Database from 'better-sqlite3';
+import { location } from './location';
+import { photos } from './photos';
+import { notifications } from './notifications';
+import { socialSignIn } from './social-sign-in';
+import { dateTimePicker } from './date-time-picker';
+import { purchases } from './purchases';
 
 function openMemoryDatabase() {
   const database = new Database(':memory:');
@@ -38,6 +44,17 @@ export function createTestServices(user, overrides = {}) {
     },
     network: { subscribeToOnline: () => () => undefined },
     sharing: { shareLink: jest.fn(async () => 'shared'), shareFile: jest.fn(async () => undefined) },
+    device: {
+      playScoreHaptic: jest.fn(),
+      keepScreenAwake: jest.fn(() => jest.fn()),
+      enterPresentationMode: jest.fn(() => jest.fn()),
+    },
+    location,
+    photos,
+    notifications,
+    socialSignIn,
+    dateTimePicker,
+    purchases,
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import { API_MARKER_HEADER, ApiError } from '@golf/core';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { except } from 'hono/combine';
 import { routePath } from 'hono/route';
 import { api } from '../api';
 import type { SocketHub } from '../realtime/socket-hub';
@@ -11,6 +12,8 @@ import type { AppEnv } from './env';
 import { handleError } from './errors';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+/** This route sets its own, larger limit. */
+const IMAGE_UPLOAD_ROUTE = '/api/scorecards/:id/image';
 
 const limitBodySize = bodyLimit({
   maxSize: MAX_BODY_BYTES,
@@ -45,7 +48,7 @@ export function createApp(services: Services, hub: SocketHub, browserAppDirector
     return next();
   });
   app.get('/api/socket', createSocketHandler(hub));
-  app.use('/api/*', logRequest, setApiHeaders, limitBodySize);
+  app.use('/api/*', logRequest, setApiHeaders, except(IMAGE_UPLOAD_ROUTE, limitBodySize));
   app.route('/api', api);
   app.all('/api/*', () => {
     throw new ApiError('notFound', 'There is no such API route.');

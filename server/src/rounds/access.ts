@@ -1,21 +1,24 @@
 import { ApiError, LIMITS, type Actor, type Round } from '@golf/core';
 import type { Knex } from 'knex';
 import { hasSubscription } from '../accounts/subscription';
+import { authorizeEventRound, canOpenEventRound, listEventUserIds } from '../events/round-access';
+import { listFriendIds } from '../friends/round-access';
+import { resolveAddedGuests } from '../guests/round-access';
 import { listMemberIds } from './members';
 
 export const PLAYER_LIMIT_MESSAGE = `Rounds of more than ${LIMITS.freePlayersPerRound} players need Pro.`;
 
-export async function requireRoundAccess(_db: Knex, round: Round, actor: Actor): Promise<void> {
+export async function requireRoundAccess(db: Knex, round: Round, actor: Actor): Promise<void> {
   const hasAccess =
     actor.type === 'guest'
       ? round.players.some((player) => player.id === actor.playerId && player.userId === null)
-      : listMemberIds(round).includes(actor.userId);
+      : listMemberIds(round).includes(actor.userId) || (await canOpenEventRound(db, round, actor.userId));
   if (!hasAccess) throw new ApiError('forbidden', 'You’re not in this round. Ask a player for its invitation link.');
 }
 
-/** A large round needs the subscription of its owner or of the user who adds the player. */
+/** A large round needs an event, or the subscription of its owner or of the user who adds the player. */
 export async function isPlayerCountAllowed(db: Knex, round: Round, userId: string, now: Date): Promise<boolean> {
-  if (round.players.length <= LIMITS.freePlayersPerRound) return true;
+  if (round.players.length <= LIMITS.freePlayersPerRound || round.eventId !== null) return true;
   return hasSubscription(db, [round.ownerId ?? userId, userId], now);
 }
 
@@ -23,15 +26,23 @@ export async function isPlayerCountAllowed(db: Knex, round: Round, userId: strin
  * Turns each added player whose account `userId` may not add into a guest. Refusing the op
  * instead would also refuse that player's scores; as a guest they can still join by invitation.
  */
-export async function unlinkUnauthorizedAccounts(
-  _db: Knex,
+export async function authorizeAddedPlayers(
+  trx: Knex,
   previousRound: Round | null,
   round: Round,
   userId: string,
+  now: Date,
 ): Promise<Round> {
-  const allowedIds = new Set([userId, ...(previousRound ? listMemberIds(previousRound) : [])]);
+  if (previousRound === null && round.eventId !== null) return authorizeEventRound(trx, round, userId, now);
+
+  const allowedIds = new Set([
+    userId,
+    ...(previousRound ? listMemberIds(previousRound) : []),
+    ...(await listFriendIds(trx, userId)),
+    ...(round.eventId ? await listEventUserIds(trx, round.eventId) : []),
+  ]);
   const players = round.players.map((player) =>
     player.userId === null || allowedIds.has(player.userId) ? player : { ...player, userId: null },
   );
-  return { ...round, players };
+  return resolveAddedGuests(trx, previousRound, { ...round, players }, userId);
 }

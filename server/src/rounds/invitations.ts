@@ -3,6 +3,7 @@ import { ApiError, createRoundPlayer, findSetupError, findUserPlayer, type Round
 import type { Knex } from 'knex';
 import { getUser } from '../accounts/users';
 import { isFollowCodeValid } from '../follow/follow-codes';
+import { isBlockedFromRound } from '../friends/round-access';
 import type { Services } from '../services';
 import { isPlayerCountAllowed, PLAYER_LIMIT_MESSAGE } from './access';
 import { saveRound } from './save-round';
@@ -17,17 +18,21 @@ export interface Invitation {
 }
 
 /** An invitation lasts as long as its round's follow code. */
-async function lockInvitedRound(trx: Knex.Transaction, token: string, now: Date): Promise<StoredRound> {
+async function lockInvitedRound(trx: Knex.Transaction, token: string, userId: string, now: Date): Promise<StoredRound> {
   const row = await trx('rounds').where('invitation_token', token).first<{ id: string } | undefined>('id');
   const storedRound = row && (await lockRound(trx, row.id));
-  if (!storedRound?.followCode || !isFollowCodeValid(storedRound.followCode, now)) {
+  if (
+    !storedRound?.followCode ||
+    !isFollowCodeValid(storedRound.followCode, now) ||
+    (await isBlockedFromRound(trx, storedRound.round, userId))
+  ) {
     throw new ApiError('notFound', 'That invitation no longer works. Ask for a new link.');
   }
   return storedRound;
 }
 
 export async function getInvitation({ db, clock }: Services, token: string, userId: string): Promise<Invitation> {
-  const { round } = await db.transaction((trx) => lockInvitedRound(trx, token, clock.now()));
+  const { round } = await db.transaction((trx) => lockInvitedRound(trx, token, userId, clock.now()));
   return {
     roundId: round.id,
     courseName: round.courseName,
@@ -54,7 +59,7 @@ export function acceptInvitation(
 ): Promise<string> {
   const now = services.clock.now();
   return services.db.transaction(async (trx) => {
-    const previous = await lockInvitedRound(trx, token, now);
+    const previous = await lockInvitedRound(trx, token, userId, now);
     if (findUserPlayer(previous.round, userId)) return previous.round.id;
 
     const { displayName, handicapIndex, username } = await getUser(services, userId, trx);

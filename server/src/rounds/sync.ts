@@ -14,7 +14,7 @@ import type { Knex } from 'knex';
 import { isFollowCodeValid } from '../follow/follow-codes';
 import { describeValidationError } from '../http/validation';
 import type { Services } from '../services';
-import { isPlayerCountAllowed, PLAYER_LIMIT_MESSAGE, requireRoundAccess, unlinkUnauthorizedAccounts } from './access';
+import { isPlayerCountAllowed, PLAYER_LIMIT_MESSAGE, requireRoundAccess, authorizeAddedPlayers } from './access';
 import { findOutcomes, saveOutcomes } from './op-outcomes';
 import { saveRound, type ScoreChange } from './save-round';
 import { createRoundNotFoundError, getStoredRound, lockRound, lockRoundForCreation, type StoredRound } from './storage';
@@ -53,7 +53,7 @@ async function applyAuthorizedOp(
 
   if (!(await isPlayerCountAllowed(trx, result.round, actor.userId, now)))
     return { status: 'refused', reason: PLAYER_LIMIT_MESSAGE };
-  return { status: 'applied', round: await unlinkUnauthorizedAccounts(trx, round, result.round, actor.userId) };
+  return { status: 'applied', round: await authorizeAddedPlayers(trx, round, result.round, actor.userId, now) };
 }
 
 /** A round that cannot be created whole is not created at all, so that the phone keeps its entire queue. */

@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { CodeScreen } from './code-screen';
 import { CredentialsForm, type AuthMode, type Credentials } from './credentials-form';
+import { SocialSignInButtons } from '../social-sign-in/social-sign-in-buttons';
 
 const MODE_CHOICES: Choice<AuthMode>[] = [
   { value: 'signIn', label: 'Sign in' },
@@ -59,6 +60,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
         {mode === 'signIn' && (
           <Button label="Forgot your password?" variant="plain" onPress={() => setMode('resetPassword')} />
         )}
+        <SocialSignInButtons />
         <Button label="Follow with a code" variant="secondary" icon={Radio} onPress={() => router.push('/follow')} />
       </Column>
     </Screen>

@@ -1,6 +1,6 @@
 import { applyChannelMessage, scoreRound } from '@golf/core';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePublicApi } from '../../account/context';
@@ -45,6 +45,7 @@ export function FollowScreen(): ReactNode {
     },
   });
 
+  if (query.data?.type === 'event') return <Redirect href={`/tv/${code}`} />;
   const result = snapshot && scoreRound(snapshot.round);
   return (
     <Screen

@@ -13,6 +13,8 @@ import { RoundCard } from '../rounds/round-card';
 import { SyncNotices } from '../rounds/sync-notices';
 import { useLiveRound } from '../rounds/use-live-round';
 import { useRoundList } from '../rounds/use-round-list';
+import { InboxButton } from '../notifications/inbox-button';
+import { UpcomingEvents } from '../events/upcoming-events';
 
 const MAX_ROUNDS_PER_SECTION = 5;
 
@@ -73,7 +75,10 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
       isTab
       onRefresh={roundList.refetch}
       actions={
-        <IconButton icon={Radio} label="Follow with a code" color="onBand" onPress={() => router.push('/follow')} />
+        <>
+          <IconButton icon={Radio} label="Follow with a code" color="onBand" onPress={() => router.push('/follow')} />
+          <InboxButton />
+        </>
       }
       footer={<NewRoundButton />}
     >
@@ -81,6 +86,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
         <SyncNotices key={syncedRound.id} syncedRound={syncedRound} />
       ))}
       <QueryView query={roundList}>{(items) => <RoundSections items={items} />}</QueryView>
+      <UpcomingEvents />
     </Screen>
   );
 });

@@ -15,6 +15,8 @@ import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { ProfileForm } from './profile-form';
+import { SubscriptionSection } from '../subscriptions/subscription-section';
+import { LinkedAccountsSection } from '../social-sign-in/linked-accounts-section';
 
 export function ProfileScreen(): ReactNode {
   const user = useUser();
@@ -41,6 +43,8 @@ export function ProfileScreen(): ReactNode {
           </Row>
         </Panel>
       </Section>
+      <SubscriptionSection />
+      <LinkedAccountsSection />
       <Section title="Account">
         <Panel>
           <ListRow icon={EyeOff} title="Hidden rounds" onPress={() => router.push('/hidden-rounds')} />

@@ -12,6 +12,9 @@ import { getRoundPath } from '../rounds/round-paths';
 import { SyncBadge } from '../rounds/sync-badge';
 import { SyncNotices } from '../rounds/sync-notices';
 import { RoundReport } from './round-report';
+import { HeadToHead } from '../rivalries/head-to-head';
+import { RoundStories } from '../stories/round-stories';
+import { ShareCardButton } from '../share-card/share-card-button';
 
 function ResultView(openRound: OpenRound): ReactNode {
   const { syncedRound, round, result } = openRound;
@@ -35,11 +38,15 @@ function ResultView(openRound: OpenRound): ReactNode {
             isFlexible
             onPress={() => router.replace(getRoundPath(round.id, 'live'))}
           />
+          <ShareCardButton round={round} result={result} />
         </Row>
       }
     >
       <SyncNotices syncedRound={syncedRound} />
-      <RoundReport round={round} result={result} />
+      <RoundReport round={round} result={result}>
+        <RoundStories round={round} version={syncedRound.snapshot?.version ?? 0} />
+        <HeadToHead round={round} />
+      </RoundReport>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Panel } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Scorecard } from '../scorecard/scorecard';
 import { MatchBanner } from '../scoring/match-banner';
+import { MatchSwing } from '../win-chance/match-swing';
 
 interface RoundReportProps {
   round: PublicRound;
@@ -19,6 +20,7 @@ export function RoundReport({ round, result, children }: RoundReportProps): Reac
       {round.matches.map((match, index) => (
         <Panel key={match.id}>
           <MatchBanner round={round} match={match} matchResult={getItem(result.matches, index)} />
+          <MatchSwing round={round} match={match} matchResult={getItem(result.matches, index)} />
         </Panel>
       ))}
       {children}

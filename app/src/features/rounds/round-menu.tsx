@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Radio from 'lucide-react-native/icons/radio';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -14,8 +15,9 @@ import { ConfirmSheet, Sheet } from '../../ui/sheet';
 import { showToast } from '../../ui/toasts';
 import { FollowCodeSheet, InvitationSheet } from './round-link-sheets';
 import { useDeleteRoundMutation, useRoundVisibilityMutation } from './use-round-actions';
+import { GuestLinksSheet } from '../guests/guest-links-sheet';
 
-type OpenSheet = 'menu' | 'invitation' | 'followCode' | 'delete' | null;
+type OpenSheet = 'menu' | 'invitation' | 'guestLinks' | 'followCode' | 'delete' | null;
 
 export const RoundMenu = observer(function RoundMenu({ syncedRound }: { syncedRound: SyncedRound }): ReactNode {
   const { userId } = useAccount();
@@ -41,6 +43,14 @@ export const RoundMenu = observer(function RoundMenu({ syncedRound }: { syncedRo
           {syncedRound.snapshot?.followCode !== null && (
             <>
               <ListRow icon={UserPlus} title="Invite players" onPress={() => setOpenSheet('invitation')} />
+              {syncedRound.round?.players.some((player) => player.userId === null) && (
+                <ListRow
+                  icon={QrCode}
+                  title="Guest links"
+                  subtitle="Let a guest keep score, with no account"
+                  onPress={() => setOpenSheet('guestLinks')}
+                />
+              )}
               <ListRow
                 icon={Radio}
                 title="Follow code"
@@ -56,6 +66,9 @@ export const RoundMenu = observer(function RoundMenu({ syncedRound }: { syncedRo
         </Sheet>
       )}
       {openSheet === 'invitation' && <InvitationSheet syncedRound={syncedRound} onClose={closeSheet} />}
+      {openSheet === 'guestLinks' && syncedRound.round && (
+        <GuestLinksSheet round={syncedRound.round} onClose={closeSheet} />
+      )}
       {openSheet === 'followCode' && <FollowCodeSheet syncedRound={syncedRound} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <ConfirmSheet

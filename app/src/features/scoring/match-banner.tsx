@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { SLANT, SPACING, useColors } from '../../ui/theme';
 import { getSideFill } from '../rounds/side-colors';
 import { HoleStrip } from './hole-strip';
+import { WinChanceTag } from '../win-chance/win-chance-tag';
 
 export interface MatchViewProps {
   round: PublicRound;
@@ -42,6 +43,7 @@ export function MatchBanner({ round, match, matchResult }: MatchViewProps): Reac
               {getMatchTitle(match)}
             </Text>
           </Column>
+          <WinChanceTag round={round} match={match} matchResult={matchResult} />
           {matchResult.kind === 'matchPlay' && matchResult.isDormie && <Tag label="Dormie" tone="accent" />}
           {matchResult.isFinal && <Tag label="Final" tone="accent" />}
         </Row>

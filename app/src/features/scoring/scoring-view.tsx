@@ -9,9 +9,11 @@ import {
   type Ball,
   type PublicRound,
 } from '@golf/core';
+import { useFocusEffect } from 'expo-router';
 import Table from 'lucide-react-native/icons/table';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useServices } from '../../services/context';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -43,6 +45,7 @@ function describeBallProgress(round: PublicRound, ball: Ball, hole: number): str
 
 /** The scoring screen's content. It needs no account, so that a guest's link can use it too. */
 export function ScoringView({ syncedRound, round, result, menu, onBack, onShowResult }: ScoringViewProps): ReactNode {
+  useFocusEffect(useServices().device.keepScreenAwake);
   const balls = listRoundBalls(round);
   const [hole, setHole] = useCurrentHole(round, balls);
   const { enterScore, undoScore } = useScoreEntry(syncedRound, setHole);

@@ -1,5 +1,6 @@
 import { ApiError, type Gross } from '@golf/core';
 import { useCallback, useState } from 'react';
+import { useServices } from '../../services/context';
 import type { SyncedRound } from '../../sync/synced-round';
 import { showError } from '../../ui/toasts';
 
@@ -25,17 +26,19 @@ function showSaveError(error: unknown): void {
 
 /** `showHole` is called with the hole that an undo changed. */
 export function useScoreEntry(syncedRound: SyncedRound, showHole: (hole: number) => void): ScoreEntry {
+  const { device } = useServices();
   const [undoStack, setUndoStack] = useState<UndoEntry[]>([]);
 
   const enterScore = useCallback(
     (ballId: string, hole: number, gross: Gross): void => {
       const previousGross = syncedRound.round?.scores[ballId]?.[hole]?.gross ?? null;
-      const recordUndo = (): void => {
+      const handleSaved = (): void => {
+        device.playScoreHaptic();
         if (gross !== previousGross) setUndoStack((stack) => [...stack, { ballId, hole, previousGross }]);
       };
-      syncedRound.submitScore(ballId, hole, gross).then(recordUndo, showSaveError);
+      syncedRound.submitScore(ballId, hole, gross).then(handleSaved, showSaveError);
     },
-    [syncedRound],
+    [device, syncedRound],
   );
 
   const lastEntry = undoStack[undoStack.length - 1];

@@ -13,6 +13,7 @@ import type { OpenRound } from '../rounds/round-gate';
 import { InvitationSheet } from '../rounds/round-link-sheets';
 import { CourseHandicapFigure } from './course-handicap-figure';
 import { PlayerSheet } from './player-sheet';
+import { PlayerSuggestions } from '../friends/player-suggestions';
 
 export function PlayersEditor({ syncedRound, round, result }: OpenRound): ReactNode {
   const { createId } = useServices();
@@ -59,6 +60,7 @@ export function PlayersEditor({ syncedRound, round, result }: OpenRound): ReactN
           />
         </Row>
       </Section>
+      <PlayerSuggestions addedPeople={round.players} onAdd={(candidate) => addPlayer(candidate).catch(showError)} />
       {openSheet === 'guest' && (
         <PlayerSheet
           onSave={(values) => addPlayer({ ...values, userId: null, guestId: createId() })}

@@ -11,6 +11,7 @@ import { showError } from '../../ui/toasts';
 import type { OpenRound } from '../rounds/round-gate';
 import { MatchList } from './matches-editor';
 import { getStepLabel } from './steps';
+import { HeadToHead } from '../rivalries/head-to-head';
 
 export function StartStep({ syncedRound, round, result, onBack }: OpenRound & { onBack(): void }): ReactNode {
   const startRound = (): Promise<void> => syncedRound.submitOps({ type: 'start' }).catch(showError);
@@ -33,6 +34,7 @@ export function StartStep({ syncedRound, round, result, onBack }: OpenRound & { 
       <Section title="Matches">
         <MatchList round={round} result={result} />
       </Section>
+      <HeadToHead round={round} />
     </Screen>
   );
 }

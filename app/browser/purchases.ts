@@ -1,0 +1,3 @@
+import type { PurchaseService } from '../src/services/purchases';
+
+export const purchases: PurchaseService = {};

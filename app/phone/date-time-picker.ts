@@ -1,0 +1,3 @@
+import type { DateTimePickerService } from '../src/services/date-time-picker';
+
+export const dateTimePicker: DateTimePickerService = {};

@@ -1,0 +1,3 @@
+import type { NotificationService } from '../src/services/notifications';
+
+export const notifications: NotificationService = {};

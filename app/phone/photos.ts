@@ -1,0 +1,3 @@
+import type { PhotoService } from '../src/services/photos';
+
+export const photos: PhotoService = {};

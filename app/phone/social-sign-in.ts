@@ -1,0 +1,3 @@
+import type { SocialSignInService } from '../src/services/social-sign-in';
+
+export const socialSignIn: SocialSignInService = {};

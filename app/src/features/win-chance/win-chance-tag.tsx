@@ -1,0 +1,6 @@
+import type { Match, MatchResult, PublicRound } from '@golf/core';
+import type { ReactNode } from 'react';
+
+export function WinChanceTag(_props: { round: PublicRound; match: Match; matchResult: MatchResult }): ReactNode {
+  return null;
+}
