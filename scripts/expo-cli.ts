@@ -7,10 +7,14 @@ export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cl
 /** Keeps Expo's CLI from calling any outside host. */
 export const EXPO_ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export function runExpo(projectDirectory: string, commandArguments: string[]): void {
+export function runExpo(
+  projectDirectory: string,
+  commandArguments: string[],
+  environment: NodeJS.ProcessEnv = {},
+): void {
   execFileSync(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
     cwd: projectDirectory,
-    env: EXPO_ENVIRONMENT,
+    env: { ...EXPO_ENVIRONMENT, ...environment },
     stdio: 'inherit',
   });
 }

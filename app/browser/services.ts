@@ -33,6 +33,7 @@ export function createBrowserServices(): Services {
     network,
     sharing,
     device,
+    lockScreen: null,
     location,
     photos,
     notifications,

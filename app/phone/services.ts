@@ -1,7 +1,10 @@
 import { requireDefined } from '@golf/core';
 import { openAsync } from '@op-engineering/op-sqlite';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import type { Services } from '../src/services/services';
+import { createLiveActivityLockScreen } from './lock-screen/live-activity';
+import { createOngoingNotificationLockScreen } from './lock-screen/ongoing-notification';
 import { createNetwork } from './network';
 import { sessionStorage } from './session-storage';
 import { device } from './device';
@@ -26,6 +29,7 @@ export function createPhoneServices(): Services {
     network: createNetwork(serverUrl),
     sharing,
     device,
+    lockScreen: Platform.OS === 'ios' ? createLiveActivityLockScreen() : createOngoingNotificationLockScreen(),
     location,
     photos,
     notifications,

@@ -13,6 +13,7 @@ export * from './input/follow-code';
 export * from './input/schemas';
 export * from './input/search-text';
 export * from './limits';
+export * from './lock-screen';
 export * from './notifications';
 export * from './rivalries';
 export * from './rounds';

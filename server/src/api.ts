@@ -19,6 +19,7 @@ import { expenseRoutes } from './expenses/routes';
 import { scorecardRoutes } from './scorecards/routes';
 import { subscriptionRoutes } from './subscriptions/routes';
 import { socialSignInRoutes } from './social-sign-in/routes';
+import { liveActivityRoutes } from './live-activities/routes';
 
 export const api = new Hono<AppEnv>()
   .route('/health', healthRoutes)
@@ -39,6 +40,7 @@ export const api = new Hono<AppEnv>()
   .route('/expenses', expenseRoutes)
   .route('/scorecards', scorecardRoutes)
   .route('/subscriptions', subscriptionRoutes)
-  .route('/social', socialSignInRoutes);
+  .route('/social', socialSignInRoutes)
+  .route('/live-activity', liveActivityRoutes);
 
 export type Api = typeof api;

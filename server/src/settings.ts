@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { COURSE_SETTINGS } from './courses/settings';
+import { APNS_SETTINGS } from './live-activities/settings';
 import { SOCIAL_SIGN_IN_SETTINGS } from './social-sign-in/settings';
 import { SUBSCRIPTION_SETTINGS } from './subscriptions/settings';
 
@@ -12,6 +13,10 @@ const settingsSchema = z.object({
   UPLOAD_DIRECTORY: z.string().default('uploads'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  IOS_APP_ID: z.string().optional(),
+  ANDROID_APP_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_SHA256: z.string().optional(),
+  ...APNS_SETTINGS,
   ...COURSE_SETTINGS,
   ...SOCIAL_SIGN_IN_SETTINGS,
   ...SUBSCRIPTION_SETTINGS,

@@ -1,5 +1,6 @@
 import type { SqliteConnection } from '../storage/local-database';
 import type { LocationService } from './location';
+import type { LockScreen } from './lock-screen';
 import type { PhotoService } from './photos';
 import type { NotificationService } from './notifications';
 import type { SocialSignInService } from './social-sign-in';
@@ -49,6 +50,8 @@ export interface Services {
   network: Network;
   sharing: Sharing;
   device: Device;
+  /** Null in a browser. */
+  lockScreen: LockScreen | null;
   location: LocationService;
   photos: PhotoService;
   notifications: NotificationService;

@@ -49,6 +49,7 @@ export function createTestServices(user, overrides = {}) {
       keepScreenAwake: jest.fn(() => jest.fn()),
       enterPresentationMode: jest.fn(() => jest.fn()),
     },
+    lockScreen: null,
     location,
     photos,
     notifications,

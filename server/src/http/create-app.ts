@@ -7,6 +7,7 @@ import { api } from '../api';
 import type { SocketHub } from '../realtime/socket-hub';
 import { createSocketHandler } from '../realtime/socket-route';
 import type { Services } from '../services';
+import { appLinkRoutes } from './app-link-routes';
 import { createBrowserAppRoutes } from './browser-app';
 import type { AppEnv } from './env';
 import { handleError } from './errors';
@@ -53,6 +54,7 @@ export function createApp(services: Services, hub: SocketHub, browserAppDirector
   app.all('/api/*', () => {
     throw new ApiError('notFound', 'There is no such API route.');
   });
+  app.route('/.well-known', appLinkRoutes);
   if (browserAppDirectory) app.route('/', createBrowserAppRoutes(browserAppDirectory));
   return app;
 }
