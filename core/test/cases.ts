@@ -1,5 +1,5 @@
 /** Converts between the scoring-case notation (docs/testing.md) and the product's types. It runs without jest. */
-import { createBall, createMatch, createRange, getItem, PICKED_UP, scoreRound } from '../src/index';
+import { createBall, createMatch, createRange, getItem, getWinChance, PICKED_UP, scoreRound } from '../src/index';
 import type { Cell, Ending, Format, Match, MatchResult, Press, Round, Tee, WolfPick } from '../src/index';
 
 const MATCH_ID = 'match';
@@ -104,8 +104,14 @@ function toTotals(result: MatchResult) {
   );
 }
 
+function toChance(round: Round, result: MatchResult) {
+  const match = getItem(round.matches, 0);
+  return result.kind === 'matchPlay' && 'nassau' in match ? getWinChance(round, match, result) : undefined;
+}
+
 export function outcomeOf(given: Given) {
-  const { courseHandicaps, matches } = scoreRound(toRound(given));
+  const round = toRound(given);
+  const { courseHandicaps, matches } = scoreRound(round);
   const result = getItem(matches, 0);
   return {
     courseHandicaps,
@@ -113,6 +119,7 @@ export function outcomeOf(given: Given) {
     final: result.isFinal,
     status: result.kind === 'matchPlay' ? result.status : result.headline,
     bets: toBets(result),
+    chance: toChance(round, result),
     totals: toTotals(result),
     points: result.points,
   };

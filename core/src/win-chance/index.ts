@@ -1,1 +1,2 @@
-export {};
+export * from './bet-chance';
+export type { Chance } from './hole-chance';

@@ -1,0 +1,66 @@
+import { createRange, getItem, sumNumbers } from '../collections';
+import { getBetProgress, getOverallBet } from '../formats/bets';
+import type { Bet, MatchPlayResult } from '../formats/result';
+import type { MatchPlayMatch } from '../rounds/match';
+import type { PublicRound } from '../rounds/round';
+import { createCertainChance, listHoleChances, type Chance } from './hole-chance';
+
+/**
+ * Returns the exact chance from `lead` over the remaining `holeChances`. Playing on after a close-out cannot change
+ * the sign of the lead, so the distribution of the lead after the last hole decides the bet.
+ */
+function getChanceFromLead(lead: number, holeChances: readonly Chance[]): Chance {
+  if (Math.abs(lead) > holeChances.length) return createCertainChance(lead);
+  // After n holes, index i is the probability that the lead has changed by i − n.
+  let probabilities = [1];
+  for (const { win, halve, lose } of holeChances) {
+    const padded = [0, 0, ...probabilities, 0, 0];
+    probabilities = [];
+    for (let index = 2; index < padded.length; index++) {
+      probabilities.push(
+        getItem(padded, index) * lose + getItem(padded, index - 2) * win + getItem(padded, index - 1) * halve,
+      );
+    }
+  }
+  const levelIndex = holeChances.length - lead;
+  return {
+    win: sumNumbers(probabilities.slice(levelIndex + 1).reverse()),
+    halve: getItem(probabilities, levelIndex),
+    lose: sumNumbers(probabilities.slice(0, levelIndex)),
+  };
+}
+
+/**
+ * Returns the first side's chance in one of `result.bets`. A bet that is decided, conceded or ended early is certain;
+ * a void bet pays neither side, so it is reported as halved.
+ */
+export function getBetChance(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult, bet: Bet): Chance {
+  if (bet.isDecided || result.isFinal) return createCertainChance(bet.payout);
+  const holeChances = listHoleChances(round, match, result.balls, bet.endIndex - bet.holesLeft, bet.endIndex);
+  return getChanceFromLead(bet.lead, holeChances);
+}
+
+/** Reduces `chance` to one figure from 0 to 1, in which a half counts 0.5. */
+export function getExpectedShare({ win, lose }: Chance): number {
+  return Math.min(Math.max(0.5 + (win - lose) / 2, 0), 1);
+}
+
+/** Returns the first side's expected share of the overall bet. */
+export function getWinChance(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult): number {
+  return getExpectedShare(getBetChance(round, match, result, getOverallBet(result.bets)));
+}
+
+/** Returns the first side's win chance on the first tee and after each hole that counted in the overall bet. */
+export function listWinChances(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult): number[] {
+  const { endIndex, holesLeft } = getOverallBet(result.bets);
+  const startingBalls = result.balls.map((ball) => ({ ...ball, isWithdrawn: false }));
+  const chancesBeforeWithdrawals = listHoleChances(round, match, startingBalls, 0, endIndex);
+  const chancesAfterWithdrawals = listHoleChances(round, match, result.balls, 0, endIndex);
+
+  return createRange(0, endIndex - holesLeft).map((holesPlayed) => {
+    const isBeforeWithdrawals = result.balls.some((ball) => ball.isWithdrawn && ball.grossScores[holesPlayed]);
+    const holeChances = isBeforeWithdrawals ? chancesBeforeWithdrawals : chancesAfterWithdrawals;
+    const { lead } = getBetProgress(result.holeOutcomes.slice(0, holesPlayed), 0, endIndex);
+    return getExpectedShare(getChanceFromLead(lead, holeChances.slice(holesPlayed)));
+  });
+}
