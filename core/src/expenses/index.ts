@@ -1,1 +1,6 @@
-export {};
+export * from './conversion';
+export * from './currency';
+export * from './expense';
+export * from './ledger';
+export * from './settle-up';
+export * from './typed-amount';

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { hasDuplicates, sumNumbers } from '../collections';
+import { createOptionalTextSchema, dateSchema, idSchema } from '../input/schemas';
+import { currencySchema } from './currency';
+import { MAX_AMOUNT_MINOR } from './typed-amount';
+
+export const EXPENSE_LIMITS = {
+  expensesPerEvent: 1000,
+  currenciesPerEvent: 10,
+  peoplePerSplit: 500,
+  noteLength: 120,
+} as const;
+
+const EMPTY_SPLIT_MESSAGE = 'Choose at least one person.';
+
+export const expenseNoteSchema = createOptionalTextSchema(EXPENSE_LIMITS.noteLength);
+export const amountMinorSchema = z
+  .int()
+  .min(1, 'Enter an amount above zero.')
+  .max(MAX_AMOUNT_MINOR, 'That amount is too large.');
+
+const shareSchema = z.object({ memberId: idSchema, amountMinor: amountMinorSchema });
+
+const splitSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('equal'),
+    memberIds: z.array(idSchema).min(1, EMPTY_SPLIT_MESSAGE).max(EXPENSE_LIMITS.peoplePerSplit),
+  }),
+  z.object({
+    type: z.literal('amounts'),
+    shares: z.array(shareSchema).min(1, EMPTY_SPLIT_MESSAGE).max(EXPENSE_LIMITS.peoplePerSplit),
+  }),
+]);
+
+const expenseFieldsSchema = z.object({
+  /** A repayment's split holds only its recipient. */
+  kind: z.enum(['expense', 'repayment']),
+  payerId: idSchema,
+  amountMinor: amountMinorSchema,
+  currency: currencySchema,
+  split: splitSchema,
+  note: expenseNoteSchema,
+  date: dateSchema,
+});
+
+export type ExpenseShare = z.infer<typeof shareSchema>;
+export type ExpenseSplit = z.infer<typeof splitSchema>;
+export type ExpenseInput = z.infer<typeof expenseFieldsSchema>;
+
+export interface Expense extends ExpenseInput {
+  id: string;
+}
+
+/** In an equal split, the minor units left over go one each to the first people listed. */
+export function listExpenseShares({ amountMinor, split }: Pick<ExpenseInput, 'amountMinor' | 'split'>): ExpenseShare[] {
+  if (split.type === 'amounts') return split.shares;
+  const personCount = split.memberIds.length;
+  return split.memberIds.map((memberId, index) => ({
+    memberId,
+    amountMinor: Math.floor(amountMinor / personCount) + (index < amountMinor % personCount ? 1 : 0),
+  }));
+}
+
+function findSplitError(expense: ExpenseInput): string | null {
+  const shares = listExpenseShares(expense);
+  const memberIds = shares.map((share) => share.memberId);
+  if (hasDuplicates(memberIds)) return 'Each person can have only one share.';
+  if (sumNumbers(shares.map((share) => share.amountMinor)) !== expense.amountMinor)
+    return 'The shares must add up to the amount.';
+  if (expense.kind === 'repayment' && (memberIds.length !== 1 || memberIds.includes(expense.payerId)))
+    return 'A repayment goes to one other person.';
+  return null;
+}
+
+export const expenseInputSchema = expenseFieldsSchema.superRefine((expense, context) => {
+  const message = findSplitError(expense);
+  if (message) context.addIssue({ code: 'custom', path: ['split'], message });
+});
