@@ -1,0 +1,10 @@
+import { LIMITS } from '../limits';
+
+/** Size limits of an event, shared by forms and the server. */
+export const EVENT_LIMITS = {
+  /** Every current member must fit into one round. */
+  members: LIMITS.playersPerRound,
+  teams: 24,
+  rounds: 60,
+  points: 1000,
+} as const;

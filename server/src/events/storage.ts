@@ -1,0 +1,60 @@
+import { ApiError, type EventSettings, type GolfEvent } from '@golf/core';
+import type { Knex } from 'knex';
+import { queryRows } from '../database/query';
+
+type EventRow = Omit<GolfEvent, keyof EventSettings> & { settings: EventSettings };
+
+const SELECT_EVENT = `
+  select id, version, settings, settings_revision as "settingsRevision",
+    (select code from follow_codes
+     where target_id = events.id and target_type = 'event' and (expires_at is null or expires_at > :now)
+    ) as "followCode",
+    array(
+      select json_build_object(
+        'id', members.id,
+        'name', coalesce(users.display_name, members.name),
+        'handicapIndex', coalesce(members.handicap_index, users.handicap_index, 0),
+        'hasFixedHandicap', members.handicap_index is not null,
+        'userId', user_id, 'guestId', guest_id, 'role', role,
+        'teamId', team_id, 'teeName', tee_name, 'hasLeft', has_left)
+      from event_members members left join users on users.id = user_id
+      where event_id = events.id order by members.sequence
+    ) as members,
+    array(
+      select json_build_object('id', id, 'name', name, 'color', color)
+      from event_teams where event_id = events.id order by sequence
+    ) as teams,
+    array(
+      select plan || jsonb_build_object(
+        'id', plans.id, 'revision', revision, 'date', date, 'isSkipped', is_skipped,
+        'roundId', round_id, 'roundStatus', rounds.summary ->> 'status')
+      from event_rounds plans left join rounds on rounds.id = round_id and rounds.event_id = events.id
+      where plans.event_id = events.id and not is_removed
+      order by date, plan ->> 'firstTeeTime', plans.sequence
+    ) as rounds
+  from events where id = :eventId`;
+
+export function createEventNotFoundError(): ApiError {
+  return new ApiError('notFound', 'We couldn’t find that event. It may have been deleted.');
+}
+
+/** Loads the whole event with one query. `now` decides whether its follow code has expired. */
+export async function findEvent(db: Knex, eventId: string, now: Date): Promise<GolfEvent | null> {
+  const [row] = await queryRows<EventRow>(db, SELECT_EVENT, { eventId, now });
+  if (!row) return null;
+  const { settings, ...event } = row;
+  return { ...settings, ...event };
+}
+
+/** Like `findEvent`, and throws `notFound`. */
+export async function getEvent(db: Knex, eventId: string, now: Date): Promise<GolfEvent> {
+  const event = await findEvent(db, eventId, now);
+  if (!event) throw createEventNotFoundError();
+  return event;
+}
+
+/** Like `getEvent`, and holds the event's row lock until `trx` ends. Lock any rounds before their event. */
+export async function lockEvent(trx: Knex, eventId: string, now: Date): Promise<GolfEvent> {
+  await trx('events').where('id', eventId).forNoKeyUpdate().first('id');
+  return getEvent(trx, eventId, now);
+}
