@@ -17,10 +17,17 @@ export async function addGuest(page, name, handicapIndex) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** Opens the match sheet from step 4 and selects `formatName`. */
+export async function pickFormat(page, formatName) {
+  await tapButton(page, 'Add a match');
+  await tapButton(page, /^Change game/);
+  await tapButton(page.getByRole('dialog'), new RegExp(`^${formatName}`));
+}
+
 /** Goes from step 3 to the scoring screen, with a singles match between the first two players. */
 export async function startSinglesMatch(page) {
   await tapButton(page, 'Next: matches');
-  await tapButton(page, 'Add a match');
+  await pickFormat(page, 'Singles');
   await tapButton(page, 'Save match');
   await tapButton(page, 'Next: review');
   await tapButton(page, 'Start round');

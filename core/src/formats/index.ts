@@ -9,3 +9,5 @@ export * from './stableford';
 export * from './waiting';
 export { findWolfPick } from './wolf';
 export * from './lineup-text';
+export * from './text/house-rules';
+export * from './text/stroke-arithmetic';

@@ -44,6 +44,11 @@ function getRoundStatus(round: PublicRound, matches: readonly MatchResult[]): Ro
   return matches.every((result) => result.isFinal) && isCardComplete(round) ? 'final' : 'live';
 }
 
+/** Scores `match` on the round's card, whether or not it is one of `round.matches`. */
+export function scoreSingleMatch(round: PublicRound, match: Match): MatchResult {
+  return scoreMatch(round, match, createScoredBalls(round, match, createPlayerCards(round)));
+}
+
 /** Derives every stroke, status, press and settlement from the card. */
 export function scoreRound(round: PublicRound): RoundResult {
   const cards = createPlayerCards(round);

@@ -29,7 +29,7 @@ export function createScoredBalls(round: PublicRound, match: Match, cards: Map<s
   return balls.map((ball, ballIndex) => {
     const ballCards = getItem(cardsByBall, ballIndex);
     const { pars, holeRanks } = getItem(ballCards, 0);
-    const { playingHandicap, parAdjustment, strokeCount } = getItem(handicaps, ballIndex);
+    const { playingHandicap, unroundedPlayingHandicap, parAdjustment, strokeCount } = getItem(handicaps, ballIndex);
     const strokes = allocateStrokes(strokeCount, holeRanks);
     const grossScores = getGrossScores(round, ball.id);
     const netScores = grossScores.map((gross, holeIndex) =>
@@ -40,6 +40,7 @@ export function createScoredBalls(round: PublicRound, match: Match, cards: Map<s
       id: ball.id,
       playerIds: ball.playerIds,
       playingHandicap,
+      unroundedPlayingHandicap,
       parAdjustment,
       strokeCount,
       isWithdrawn,

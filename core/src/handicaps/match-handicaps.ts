@@ -9,6 +9,8 @@ const PLAYING_HANDICAP_DENOMINATOR = COURSE_HANDICAP_DENOMINATOR * 100;
 export interface BallHandicap {
   /** After the allowance and `parAdjustment`. */
   playingHandicap: number;
+  /** For display only: no stroke is derived from this floating-point value. */
+  unroundedPlayingHandicap: number;
   /** Strokes added because the ball plays a tee with a higher par. */
   parAdjustment: number;
   /** Strokes received in this match; negative when strokes are given back. */
@@ -24,7 +26,7 @@ function getPlayingHandicapNumerator(match: Match, cards: readonly PlayerCard[])
   return sumNumbers(numerators.map((numerator, index) => numerator * getItem(allowances, index)));
 }
 
-function isDifferenceRoundedOnce(match: Match): boolean {
+export function isDifferenceRoundedOnce(match: Match): boolean {
   if (match.rounding !== 'whs2024' || !('sides' in match)) return false;
   return match.sides.length === 2 && match.sides.some((side) => side.length > 1);
 }
@@ -44,6 +46,7 @@ export function getBallHandicaps(match: Match, cardsByBall: readonly PlayerCard[
 
   return playingHandicaps.map(({ numerator, parAdjustment }) => ({
     playingHandicap: roundFraction(numerator, PLAYING_HANDICAP_DENOMINATOR),
+    unroundedPlayingHandicap: numerator / PLAYING_HANDICAP_DENOMINATOR,
     parAdjustment,
     strokeCount: getStrokeCount(match, numerator, lowestNumerator),
   }));

@@ -1,4 +1,5 @@
 export * from './ball';
+export * from './default-match';
 export * from './match';
 export * from './match-validation';
 export * from './player-card';

@@ -2,6 +2,8 @@ import { match as matchPattern } from 'ts-pattern';
 import { hasDuplicates } from '../collections';
 import { FORMATS, getMatchPlayerIds, isNassau, isRankedMatch, type Match } from './match';
 
+export const MAX_WOLF_PLAYERS = 5;
+
 function areSideSizesWithin(sides: string[][], minSize: number, maxSize: number): boolean {
   return sides.every((side) => side.length >= minSize && side.length <= maxSize);
 }
@@ -31,7 +33,7 @@ function findLineupError(match: Match): string | null {
         : 'A shamble needs at least two teams of up to four players.',
     )
     .with({ format: 'wolf' }, ({ playerIds }) =>
-      playerIds.length >= 3 && playerIds.length <= 5 ? null : 'Wolf needs three to five players.',
+      playerIds.length >= 3 && playerIds.length <= MAX_WOLF_PLAYERS ? null : 'Wolf needs three to five players.',
     )
     .with({ format: 'skins' }, { format: 'stableford' }, { format: 'strokePlay' }, ({ playerIds }) =>
       playerIds.length >= 2 ? null : `${name} needs at least two players.`,

@@ -1,5 +1,5 @@
 import { listLegalPresses } from '../formats/presses';
-import { scoreRound } from '../formats/score-round';
+import { scoreSingleMatch } from '../formats/score-round';
 import { listRoundBalls } from '../rounds/ball';
 import { isRankedMatch } from '../rounds/match';
 import { setCell, type Press, type Round, type WolfPick } from '../rounds/round';
@@ -48,8 +48,8 @@ export function addPress(round: Round, press: Press): OpResult {
   if (round.presses.some((other) => isSamePress(other, press))) return acceptOp(round);
   const match = round.matches.find(({ id }) => id === press.matchId);
   if (!match) return refuseOp(MISSING_MATCH_REASON);
-  const [result] = scoreRound({ ...round, matches: [match] }).matches;
-  if (!('pressRule' in match) || result?.kind !== 'matchPlay') return refuseOp('Only a Nassau can be pressed.');
+  const result = scoreSingleMatch(round, match);
+  if (!('pressRule' in match) || result.kind !== 'matchPlay') return refuseOp('Only a Nassau can be pressed.');
 
   const legalPresses = listLegalPresses(round, match, result, round.holes.indexOf(press.startHole));
   if (!legalPresses.some((legal) => isSamePress(legal, press) && legal.bySide === press.bySide)) {

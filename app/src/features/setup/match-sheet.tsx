@@ -1,82 +1,86 @@
-import {
-  allowanceSchema,
-  createDecimalTextSchema,
-  getAllowances,
-  getItem,
-  type HandicapMode,
-  type Match,
-} from '@golf/core';
+import { changeMatchFormat, findMatchError, scoreSingleMatch } from '@golf/core';
+import type { Format, Match, PublicRound } from '@golf/core';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import { describeError } from '../../api/errors';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { ChoiceGroup, type Choice } from '../../ui/choice-group';
-import { Disclosure } from '../../ui/disclosure';
-import { FormField, useSchemaForm } from '../../ui/form';
 import { Sheet } from '../../ui/sheet';
-import { showError } from '../../ui/toasts';
-import type { OpenRound } from '../rounds/round-gate';
+import { FormatCard, FormatList } from './format-picker';
+import { HouseRules, RuleChoice } from './house-rules';
+import { LineupEditor } from './lineup-editor';
+import { parseMatchDraft, type MatchDraft } from './match-draft';
+import { StrokesPreview } from './strokes-preview';
 
-const HANDICAP_MODE_CHOICES: Choice<HandicapMode>[] = [
-  { value: 'netOffLow', label: 'Off the low' },
-  { value: 'netFull', label: 'Full' },
-  { value: 'gross', label: 'Gross' },
-];
-
-const allowanceFormSchema = z.object({
-  allowancePct: createDecimalTextSchema('Enter a percentage, like 90.').pipe(allowanceSchema),
-});
-
-interface MatchSheetProps extends Pick<OpenRound, 'syncedRound' | 'round'> {
+interface MatchSheetProps {
+  round: PublicRound;
   initialMatch: Match;
+  /** Receives a valid match. `onClose` follows once it returns or resolves; a rejection is shown in the sheet. */
+  onSave(match: Match): unknown;
+  /** Shows "Remove match". It closes and fails as `onSave` does. */
+  onRemove?(): unknown;
   onClose(): void;
 }
 
-export function MatchSheet({ syncedRound, round, initialMatch, onClose }: MatchSheetProps): ReactNode {
-  const [match, setMatch] = useState(initialMatch);
-  const form = useSchemaForm({
-    schema: allowanceFormSchema,
-    defaultValues: { allowancePct: String(getItem(getAllowances(match, 1), 0)) },
-    onSubmit: ({ allowancePct }) =>
-      syncedRound.submitOps({ type: 'putMatch', match: { ...match, allowancePct } }).then(onClose),
+export function MatchSheet({ round, initialMatch, onSave, onRemove, onClose }: MatchSheetProps): ReactNode {
+  const [draft, setDraft] = useState<MatchDraft>({
+    match: initialMatch,
+    stakeText: String(initialMatch.stake),
+    allowanceTexts: null,
   });
-  const playerChoices = round.players.map((player) => ({ value: player.id, label: player.name }));
+  const [isPickingFormat, setIsPickingFormat] = useState(false);
+  const submission = useMutation({ mutationFn: async (submit: () => unknown) => submit(), onSuccess: () => onClose() });
+
+  const parsedDraft = parseMatchDraft(draft);
+  const { match } = parsedDraft;
+  const playerIds = round.players.map((player) => player.id);
+  const lineupError = findMatchError(match, playerIds);
+  const inputError = lineupError ?? parsedDraft.firstError;
+  const updateDraft = (changes: Partial<MatchDraft>): void => setDraft({ ...draft, ...changes });
+  const selectFormat = (format: Format): void => {
+    updateDraft({ match: changeMatchFormat(match, format, playerIds), allowanceTexts: null });
+    setIsPickingFormat(false);
+  };
+
+  if (isPickingFormat) {
+    return (
+      <Sheet key="formats" title="Pick a game" isFlush onClose={() => setIsPickingFormat(false)}>
+        <FormatList onSelect={selectFormat} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
-      title="Singles"
+      title={onRemove ? 'Edit match' : 'New match'}
       hasUnsavedInput
       onClose={onClose}
-      footer={<Button label="Save match" onPress={form.submitForm} />}
-    >
-      {'sides' in match &&
-        match.sides.map((side, sideIndex) => (
-          <ChoiceGroup
-            key={sideIndex}
-            label={sideIndex === 0 ? 'Red side' : 'Blue side'}
-            choices={playerChoices}
-            value={side[0]}
-            onChange={(playerId) =>
-              setMatch({ ...match, sides: match.sides.map((other) => (other === side ? [playerId] : other)) })
-            }
+      footer={
+        <>
+          <Banner message={inputError ?? (submission.error && describeError(submission.error))} />
+          <Button
+            label="Save match"
+            isDisabled={inputError !== undefined}
+            isBusy={submission.isPending}
+            onPress={() => submission.mutate(() => onSave(match))}
           />
-        ))}
-      <ChoiceGroup
+        </>
+      }
+    >
+      <FormatCard format={match.format} onPress={() => setIsPickingFormat(true)} />
+      <LineupEditor players={round.players} match={match} onChange={(changed) => updateDraft({ match: changed })} />
+      <HouseRules parsedDraft={parsedDraft} onChange={updateDraft} />
+      <RuleChoice
         label="Handicaps"
-        choices={HANDICAP_MODE_CHOICES}
         value={match.handicapMode}
-        onChange={(handicapMode) => setMatch({ ...match, handicapMode })}
+        options={[
+          ['netOffLow', 'Off the low', 'The lowest handicap plays off scratch, and the rest get the difference.'],
+          ['netFull', 'Full', 'Everyone gets their whole playing handicap.'],
+          ['gross', 'Gross', 'Nobody gets strokes.'],
+        ]}
+        onChange={(handicapMode) => updateDraft({ match: { ...match, handicapMode } })}
       />
-      <Disclosure title="Options">
-        <FormField control={form.control} name="allowancePct" label="Allowance %" inputMode="numeric" />
-      </Disclosure>
-      <Banner message={form.formError} />
-      {round.matches.some(({ id }) => id === match.id) && (
-        <Button
-          label="Remove match"
-          variant="plain"
-          onPress={() => syncedRound.submitOps({ type: 'removeMatch', matchId: match.id }).then(onClose, showError)}
-        />
-      )}
+      {!lineupError && <StrokesPreview round={round} match={match} matchResult={scoreSingleMatch(round, match)} />}
+      {onRemove && <Button label="Remove match" variant="plain" onPress={() => submission.mutate(onRemove)} />}
     </Sheet>
   );
 }

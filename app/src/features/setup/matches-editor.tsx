@@ -1,4 +1,12 @@
-import { createMatch, describeLineup, describeStrokes, getItem, getMatchTitle, type Match } from '@golf/core';
+import {
+  createDefaultMatch,
+  getDefaultFormat,
+  describeLineup,
+  describeStrokes,
+  getItem,
+  getMatchTitle,
+  type Match,
+} from '@golf/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../services/context';
@@ -36,7 +44,7 @@ export function MatchesEditor({ syncedRound, round, result }: OpenRound): ReactN
   const [editedMatch, setEditedMatch] = useState<Match | null>(null);
   const addMatch = (): void => {
     const playerIds = round.players.map((player) => player.id);
-    setEditedMatch(createMatch(createId(), 'singles', [playerIds.slice(0, 1), playerIds.slice(1, 2)]));
+    setEditedMatch(createDefaultMatch(createId(), getDefaultFormat(playerIds.length), playerIds));
   };
   return (
     <Section title="Matches">
@@ -44,9 +52,14 @@ export function MatchesEditor({ syncedRound, round, result }: OpenRound): ReactN
       <Button label="Add a match" variant="secondary" icon={Plus} onPress={addMatch} />
       {editedMatch && (
         <MatchSheet
-          syncedRound={syncedRound}
           round={round}
           initialMatch={editedMatch}
+          onSave={(match) => syncedRound.submitOps({ type: 'putMatch', match })}
+          onRemove={
+            round.matches.some(({ id }) => id === editedMatch.id)
+              ? () => syncedRound.submitOps({ type: 'removeMatch', matchId: editedMatch.id })
+              : undefined
+          }
           onClose={() => setEditedMatch(null)}
         />
       )}

@@ -1,0 +1,57 @@
+import { explainStrokes, formatHandicap, getBallName } from '@golf/core';
+import type { Match, MatchResult, PublicRound, ScoredBall } from '@golf/core';
+import type { ReactNode } from 'react';
+import { Disclosure } from '../../ui/disclosure';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { describeHoleStrokes } from '../scorecard/stroke-dots';
+
+interface StrokesPreviewProps {
+  round: PublicRound;
+  match: Match;
+  matchResult: MatchResult;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  arithmetic: { padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: colors.background },
+}));
+
+function StrokeArithmetic({ round, match, matchResult, ball }: StrokesPreviewProps & { ball: ScoredBall }): ReactNode {
+  return (
+    <Column gap="sm" style={useStyles().arithmetic}>
+      {explainStrokes(round, match, matchResult, ball).map(({ label, text }, index) => (
+        <Column key={index} gap="xxs">
+          <Text variant="label" color="textMuted">
+            {label}
+          </Text>
+          <Text>{text}</Text>
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+/** Each ball's strokes in a match. A row opens into the arithmetic. */
+export function StrokesPreview(props: StrokesPreviewProps): ReactNode {
+  const { round, match, matchResult } = props;
+  if (match.handicapMode === 'gross') return null;
+  return (
+    <Column gap="xs">
+      {matchResult.balls.map((ball) => (
+        <Disclosure
+          key={ball.id}
+          title={getBallName(round, ball)}
+          summary={`Playing handicap ${formatHandicap(ball.playingHandicap)}`}
+          trailing={
+            <Text variant="figure" color={ball.strokeCount === 0 ? 'textMuted' : 'text'}>
+              {ball.strokeCount === 0 ? 'no strokes' : describeHoleStrokes(ball.strokeCount)}
+            </Text>
+          }
+        >
+          <StrokeArithmetic {...props} ball={ball} />
+        </Disclosure>
+      ))}
+    </Column>
+  );
+}
