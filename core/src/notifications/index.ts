@@ -1,1 +1,2 @@
-export {};
+export * from './handicap-reminder';
+export * from './notification';

@@ -1,3 +1,6 @@
 import type { Feature } from '../feature';
+import { updateGuestRounds } from './guest-rounds';
 
-export const guestsFeature: Feature = {};
+export const guestsFeature: Feature = {
+  onRoundChange: (_services, trx, change) => updateGuestRounds(trx, change),
+};

@@ -1,3 +1,21 @@
-import type { Feature } from '../feature';
+import { ApiError } from '@golf/core';
+import { authenticateToken } from '../accounts/sessions';
+import type { ChannelAuthorizer, Feature } from '../feature';
+import { deleteExpiredDeliveries, deliverNotifications, getInboxChannel } from './deliveries';
+import { sendHandicapReminders } from './handicap-reminders';
+import { queryInboxItems } from './inbox';
+import { updateMatchFinals } from './match-finals';
 
-export const notificationsFeature: Feature = {};
+const authorizeInboxChannel: ChannelAuthorizer = async (services, { key, token }) => {
+  const { userId } = await authenticateToken(services, token);
+  if (key !== userId) throw new ApiError('forbidden', 'That inbox belongs to someone else.');
+  return { channel: getInboxChannel(userId), userId };
+};
+
+export const notificationsFeature: Feature = {
+  jobs: { deliverNotifications, deleteExpiredDeliveries, sendHandicapReminders },
+  crontab: ['*/10 * * * * sendHandicapReminders', '23 * * * * deleteExpiredDeliveries'].join('\n'),
+  channels: { inbox: authorizeInboxChannel },
+  onRoundChange: updateMatchFinals,
+  exportUserData: async ({ db }, userId) => ({ notifications: await queryInboxItems(db, userId) }),
+};
