@@ -1,3 +1,0 @@
-import type { DateTimePickerService } from '../src/services/date-time-picker';
-
-export const dateTimePicker: DateTimePickerService = {};
