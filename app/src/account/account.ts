@@ -8,6 +8,7 @@ import type { LocalDatabase } from '../storage/local-database';
 import { QueryStorage } from '../storage/query-storage';
 import { RoundStorage } from '../storage/round-storage';
 import { RoundStore } from '../sync/round-store';
+import { createOpSender } from '../sync/send-ops';
 import type { SessionStore } from './session-store';
 
 /** All state that belongs to one signed-in account. */
@@ -47,8 +48,7 @@ export async function openAccount({
   const rounds = new RoundStore({
     actor: { type: 'user', userId },
     storage: new RoundStorage(database),
-    sendOps: (id, json, signal) =>
-      readJson(api.rounds[':id'].sync.$post({ param: { id }, json }, { init: { signal } })),
+    sendOps: createOpSender(api),
     createId: services.createId,
     getTime: () => Date.now(),
     onRoundCreated: (snapshot) => addToRoundList(queryClient, snapshot),

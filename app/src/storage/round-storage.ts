@@ -26,11 +26,14 @@ function createItemStatements(
 export class RoundStorage {
   constructor(private readonly database: LocalDatabase) {}
 
-  /** Lists the rounds to load at start-up: the recent ones, and all that have queued ops or notices. */
+  /** Lists the rounds to load at start-up, oldest first: the recent ones, and all that have queued ops or notices. */
   async listStartupRoundIds(): Promise<string[]> {
     const rows = await this.database.readRows<{ id: string }>(
-      `select id from (select id from rounds order by updated_at desc limit ?)
-       union select round_id from pending_ops union select round_id from notices`,
+      `select id from (
+         select id from (select id from rounds order by updated_at desc limit ?)
+         union select round_id from pending_ops union select round_id from notices
+       ) as startup left join rounds using (id)
+       order by updated_at nulls last, (select min(sequence) from pending_ops where round_id = startup.id), rounds.rowid`,
       [RECENT_ROUND_COUNT],
     );
     return rows.map((row) => row.id);

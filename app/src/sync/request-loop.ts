@@ -15,7 +15,10 @@ export class RequestLoop {
   private isRequested = false;
   private isStopped = false;
 
-  constructor(private readonly runAttempt: (signal: AbortSignal) => Promise<void>) {}
+  constructor(
+    private readonly runAttempt: (signal: AbortSignal) => Promise<void>,
+    private readonly getDelay: typeof getRetryDelay = getRetryDelay,
+  ) {}
 
   /** Resolves once an attempt that started after this call has succeeded or failed. */
   requestRun(): Promise<void> {
@@ -51,6 +54,6 @@ export class RequestLoop {
     }
     this.activeRun = null;
     if (this.failureCount > 0 && !this.isStopped)
-      this.retryTimer = setTimeout(() => void this.requestRun(), getRetryDelay(this.failureCount));
+      this.retryTimer = setTimeout(() => void this.requestRun(), this.getDelay(this.failureCount));
   }
 }

@@ -36,6 +36,8 @@ export interface SyncEnvironment {
   sendOps(roundId: string, request: { sentAt: number; ops: Op[] }, signal: AbortSignal): Promise<SyncReply>;
   createId(): string;
   getTime(): number;
+  /** Replaces the default exponential backoff. */
+  getRetryDelay?(failureCount: number): number;
   /** Called when the server first acknowledges a round created on this device. */
   onRoundCreated?(snapshot: RoundSnapshot): void;
 }
@@ -50,13 +52,14 @@ export class SyncedRound {
 
   private readonly context: OpContext;
   private readonly updateQueue = new SerialQueue();
-  private readonly requestLoop = new RequestLoop((signal) => this.sendPendingOps(signal));
+  private readonly requestLoop: RequestLoop;
 
   constructor(
     readonly id: string,
     private readonly environment: SyncEnvironment,
   ) {
     this.context = { roundId: id, actor: environment.actor };
+    this.requestLoop = new RequestLoop((signal) => this.sendPendingOps(signal), environment.getRetryDelay);
     makeObservable(this, {
       local: observableRef,
       isOffline: observable,

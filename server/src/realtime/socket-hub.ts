@@ -11,6 +11,7 @@ import { getUserChannel, type RealtimeNotification } from './publish';
 
 /** The longest time for which a grant is trusted without repeating its authorization. */
 const GRANT_LIFETIME_MS = 10 * 60_000;
+const MAX_SOCKETS_PER_USER = 50;
 const TRY_AGAIN_CODE = 1013;
 
 const SYNC_FRAME = JSON.stringify({ type: 'sync' } satisfies SocketMessage);
@@ -29,7 +30,8 @@ interface Subscription {
   grantExpiresAt: number;
   /** Identifies the newest authorization, so that the result of an older one is discarded. */
   authorizationCount: number;
-  hasMissedMessages: boolean;
+  /** Sent once the authorization in progress succeeds. */
+  heldFrames: string[];
 }
 
 /** Routes notifications to this process's sockets, and closes sockets whose access has ended. */
@@ -56,7 +58,7 @@ export class SocketHub {
       channels: [],
       grantExpiresAt: 0,
       authorizationCount: 0,
-      hasMissedMessages: true,
+      heldFrames: [SYNC_FRAME],
     };
     this.subscriptionsBySocket.set(socket, subscription);
     void this.authorizeSubscription(subscription);
@@ -77,7 +79,7 @@ export class SocketHub {
     }
     const frame = JSON.stringify(notification.message);
     for (const subscription of subscriptions) {
-      if (!this.sendIfAuthorized(subscription, frame)) subscription.hasMissedMessages = true;
+      if (!this.sendIfAuthorized(subscription, frame)) subscription.heldFrames.push(frame);
     }
   }
 
@@ -116,12 +118,14 @@ export class SocketHub {
       const { channel, userId, expiresAt } = await subscription.requestGrant();
       if (authorizationCount !== subscription.authorizationCount || !this.subscriptionsBySocket.has(socket)) return;
       this.setChannels(subscription, userId ? [channel, getUserChannel(userId)] : [channel]);
+      if (userId && (this.subscriptionsByChannel.get(getUserChannel(userId))?.size ?? 0) > MAX_SOCKETS_PER_USER) {
+        throw new ApiError('rateLimited', `An account can hold at most ${MAX_SOCKETS_PER_USER} sockets.`);
+      }
       subscription.grantExpiresAt = Math.min(
         expiresAt?.getTime() ?? Infinity,
         this.services.clock.now().getTime() + GRANT_LIFETIME_MS,
       );
-      if (subscription.hasMissedMessages) socket.send(SYNC_FRAME);
-      subscription.hasMissedMessages = false;
+      for (const frame of subscription.heldFrames.splice(0)) socket.send(frame);
     } catch (error) {
       this.unsubscribe(socket);
       if (error instanceof ApiError) {
