@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { hasDuplicates, sumNumbers } from '../collections';
+import { isOrganizer, type EventMember } from '../events/event';
 import { createOptionalTextSchema, dateSchema, idSchema } from '../input/schemas';
 import { currencySchema } from './currency';
 import { MAX_AMOUNT_MINOR } from './typed-amount';
@@ -14,7 +15,7 @@ export const EXPENSE_LIMITS = {
 const EMPTY_SPLIT_MESSAGE = 'Choose at least one person.';
 
 export const expenseNoteSchema = createOptionalTextSchema(EXPENSE_LIMITS.noteLength);
-export const amountMinorSchema = z
+const amountMinorSchema = z
   .int()
   .min(1, 'Enter an amount above zero.')
   .max(MAX_AMOUNT_MINOR, 'That amount is too large.');
@@ -49,6 +50,14 @@ export type ExpenseInput = z.infer<typeof expenseFieldsSchema>;
 
 export interface Expense extends ExpenseInput {
   id: string;
+  /** Counts the saves of this expense. */
+  revision: number;
+  /** The member who added it. */
+  recorderId: string;
+}
+
+export function canEditExpense(member: EventMember, expense: Expense): boolean {
+  return isOrganizer(member) || member.id === expense.recorderId || member.id === expense.payerId;
 }
 
 /** In an equal split, the minor units left over go one each to the first people listed. */
@@ -72,7 +81,12 @@ function findSplitError(expense: ExpenseInput): string | null {
   return null;
 }
 
-export const expenseInputSchema = expenseFieldsSchema.superRefine((expense, context) => {
-  const message = findSplitError(expense);
-  if (message) context.addIssue({ code: 'custom', path: ['split'], message });
-});
+/** `revision` is that of the expense being replaced, or 0 for a new one. */
+export const saveExpenseRequestSchema = expenseFieldsSchema
+  .extend({ revision: z.int32().min(0) })
+  .superRefine((expense, context) => {
+    const message = findSplitError(expense);
+    if (message) context.addIssue({ code: 'custom', path: ['split'], message });
+  });
+
+export type SaveExpenseRequest = z.infer<typeof saveExpenseRequestSchema>;

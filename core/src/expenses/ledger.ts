@@ -1,6 +1,6 @@
 import { sumNumbers } from '../collections';
 import { convertBalances, type CurrencyConversion } from './conversion';
-import { EXPENSE_LIMITS, listExpenseShares, type ExpenseInput } from './expense';
+import { EXPENSE_LIMITS, listExpenseShares, type Expense, type ExpenseInput } from './expense';
 import { MAX_EXACT_BALANCE_COUNT, settleUp, type Balances, type Payment } from './settle-up';
 
 /** Keeps the sum of all of an event's converted currencies within the safe integers. */
@@ -29,6 +29,15 @@ export interface CurrencySettlement {
   payments: Payment[];
   /** True when no shorter list of payments exists. */
   isFewest: boolean;
+}
+
+/** An event's expenses and all that is derived from them. */
+export interface ExpenseBook {
+  /** Newest first. */
+  expenses: Expense[];
+  conversion: CurrencyConversion | null;
+  ledgers: Ledger[];
+  settlements: CurrencySettlement[];
 }
 
 /** Positive when the member is owed money. */

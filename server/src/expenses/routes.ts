@@ -1,4 +1,82 @@
+import {
+  currencyConversionSchema,
+  idParamSchema,
+  idSchema,
+  saveExpenseRequestSchema,
+  type ExpenseBook,
+} from '@golf/core';
 import { Hono } from 'hono';
+import { z } from 'zod';
+import { requireUser } from '../accounts/sessions';
+import { requireEventMember, requireEventOrganizer, requireEventSubscription } from '../events/access';
+import { publishEventChange } from '../events/channel';
+import { getEvent, lockEvent } from '../events/storage';
 import type { AppEnv } from '../http/env';
+import { validateInput } from '../http/validation';
+import type { Services } from '../services';
+import { createExpensesCsv } from './csv';
+import { deleteExpense, saveExpense, type ExpenseWrite } from './save-expense';
+import { getExpenseBook, saveConversion } from './storage';
 
-export const expenseRoutes = new Hono<AppEnv>();
+/** In every route, `id` is the event's id. */
+const expenseParamSchema = idParamSchema.extend({ expenseId: idSchema });
+const conversionRequestSchema = z.object({ conversion: currencyConversionSchema.nullable() });
+
+/** Runs `applyWrite` for a member of a subscribed event, and returns the resulting book. */
+function writeExpenses(
+  { services, userId }: { services: Services; userId: string },
+  eventId: string,
+  applyWrite: (write: ExpenseWrite) => Promise<void>,
+): Promise<ExpenseBook> {
+  return services.db.transaction(async (trx) => {
+    const now = services.clock.now();
+    const event = await lockEvent(trx, eventId, now);
+    const member = requireEventMember(event, userId);
+    await requireEventSubscription(trx, event, now);
+    await applyWrite({ trx, event, member });
+    await publishEventChange(trx, eventId);
+    return getExpenseBook(trx, eventId);
+  });
+}
+
+export const expenseRoutes = new Hono<AppEnv>()
+  .get('/:id', requireUser, validateInput('param', idParamSchema), async (context) => {
+    const { db, clock } = context.var.services;
+    const event = await getEvent(db, context.req.valid('param').id, clock.now());
+    requireEventMember(event, context.var.userId);
+    return context.json(await getExpenseBook(db, event.id));
+  })
+  .get('/:id/csv', requireUser, validateInput('param', idParamSchema), async (context) => {
+    const { db, clock } = context.var.services;
+    const event = await getEvent(db, context.req.valid('param').id, clock.now());
+    requireEventMember(event, context.var.userId);
+    return context.json({ csv: createExpensesCsv(event, await getExpenseBook(db, event.id)) });
+  })
+  .put(
+    '/:id/conversion',
+    requireUser,
+    validateInput('param', idParamSchema),
+    validateInput('json', conversionRequestSchema),
+    async (context) => {
+      const book = await writeExpenses(context.var, context.req.valid('param').id, ({ trx, event }) => {
+        requireEventOrganizer(event, context.var.userId);
+        return saveConversion(trx, event.id, context.req.valid('json').conversion);
+      });
+      return context.json(book);
+    },
+  )
+  .put(
+    '/:id/entries/:expenseId',
+    requireUser,
+    validateInput('param', expenseParamSchema),
+    validateInput('json', saveExpenseRequestSchema),
+    async (context) => {
+      const { id, expenseId } = context.req.valid('param');
+      const request = context.req.valid('json');
+      return context.json(await writeExpenses(context.var, id, (write) => saveExpense(write, expenseId, request)));
+    },
+  )
+  .delete('/:id/entries/:expenseId', requireUser, validateInput('param', expenseParamSchema), async (context) => {
+    const { id, expenseId } = context.req.valid('param');
+    return context.json(await writeExpenses(context.var, id, (write) => deleteExpense(write, expenseId)));
+  });

@@ -1,0 +1,116 @@
+import type { GolfEvent, TeamColor } from '../events/event';
+import { rankRows } from '../formats/ranking';
+import type { EventRoundResult } from './round-result';
+import { createEmptyTally, roundEventPoints, type RoundTally, type Tally } from './tally';
+
+/** A round's result with its position in the event. */
+export interface ScheduledRound extends EventRoundResult {
+  /** "Round 2" on a trip, "Week 2" in a season. */
+  label: string;
+  /** Null until the round is started. */
+  roundId: string | null;
+}
+
+/** A team or a member. */
+export interface Competitor {
+  id: string;
+  name: string;
+  color: TeamColor | null;
+  hasLeft: boolean;
+}
+
+export interface StandingsEntry extends RoundTally {
+  /** An index into the standings' `rounds`. */
+  roundIndex: number;
+  /** True when the total is outside the best N. The bonus still counts. */
+  isDropped: boolean;
+}
+
+export interface StandingsRow extends Competitor, Tally {
+  rank: number;
+  /** `points` plus `bonus`, from final matches only. */
+  total: number;
+  /** The total and rank if every live match ended as it stands. Null when no match is live. */
+  projection: { total: number; rank: number } | null;
+  roundCount: number;
+}
+
+export function listTeamCompetitors(event: GolfEvent): Competitor[] {
+  return event.teams.map(({ id, name, color }) => ({ id, name, color, hasLeft: false }));
+}
+
+/** Lists the current members, and those who left after playing. */
+export function listMemberCompetitors(event: GolfEvent, rounds: readonly ScheduledRound[]): Competitor[] {
+  return event.members
+    .filter(
+      ({ id, hasLeft }) => !hasLeft || rounds.some((round) => id in (round.projectedTallies ?? round.finalTallies)),
+    )
+    .map(({ id, name, teamId, hasLeft }) => ({
+      id,
+      name,
+      color: event.teams.find((team) => team.id === teamId)?.color ?? null,
+      hasLeft,
+    }));
+}
+
+/** Of equal totals, the later round is dropped first. */
+export function listEntries(
+  event: GolfEvent,
+  rounds: readonly ScheduledRound[],
+  competitorId: string,
+): StandingsEntry[] {
+  const entries: StandingsEntry[] = [];
+  for (const [roundIndex, round] of rounds.entries()) {
+    const tally = round.finalTallies[competitorId];
+    if (tally) entries.push({ roundIndex, isDropped: false, ...tally });
+  }
+  if (event.scoringMode === 'pointsRace' && event.bestN !== null) {
+    const bestFirst = [...entries].sort(
+      (left, right) => right.points - left.points || left.roundIndex - right.roundIndex,
+    );
+    for (const entry of bestFirst.slice(event.bestN)) entry.isDropped = true;
+  }
+  return entries;
+}
+
+export function sumEntries(entries: readonly StandingsEntry[]): Tally & { total: number } {
+  const sum = createEmptyTally();
+  for (const entry of entries) {
+    if (!entry.isDropped) sum.points = roundEventPoints(sum.points + entry.points);
+    sum.bonus = roundEventPoints(sum.bonus + entry.bonus);
+    sum.wins += entry.wins;
+    sum.halves += entry.halves;
+    sum.losses += entry.losses;
+  }
+  return { total: roundEventPoints(sum.points + sum.bonus), ...sum };
+}
+
+function rankCompetitors(
+  event: GolfEvent,
+  rounds: readonly ScheduledRound[],
+  competitors: readonly Competitor[],
+): Omit<StandingsRow, 'projection'>[] {
+  const rows = competitors.map((competitor) => {
+    const entries = listEntries(event, rounds, competitor.id);
+    return { roundCount: entries.length, ...competitor, ...sumEntries(entries) };
+  });
+  return rankRows(rows, (left, right) => right.total - left.total);
+}
+
+export function createStandingsTable(
+  event: GolfEvent,
+  rounds: readonly ScheduledRound[],
+  competitors: readonly Competitor[],
+): StandingsRow[] {
+  const hasLiveMatch = rounds.some((round) => round.projectedTallies !== null);
+  const projectedRounds = rounds.map((round) => ({
+    ...round,
+    finalTallies: round.projectedTallies ?? round.finalTallies,
+  }));
+  const projectedRows = hasLiveMatch ? rankCompetitors(event, projectedRounds, competitors) : [];
+  const projections = new Map(projectedRows.map(({ id, total, rank }) => [id, { total, rank }]));
+  return rankCompetitors(event, rounds, competitors).map((row) => ({
+    ...row,
+    projection: projections.get(row.id) ?? null,
+  }));
+}
