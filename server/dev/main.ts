@@ -1,9 +1,11 @@
 import getPort, { portNumbers } from 'get-port';
 import { pino } from 'pino';
+import { createExternalServices } from '../src/external-services';
 import { parseSettings } from '../src/settings';
 import { startServer } from '../src/start-server';
 import { createDatabaseIfMissing, describeDatabaseError, getDevelopmentDatabaseUrl } from './database';
 import { startMetro, waitForBundle } from './metro';
+import { addPretendStore } from './pretend-store';
 import { startProxy } from './proxy';
 import { loadSessionSecret } from './session-secret';
 import { terminalMailer } from './terminal-mailer';
@@ -34,7 +36,8 @@ const settings = parseSettings({
   PORT: '0',
 });
 const logger = pino({ level: settings.LOG_LEVEL });
-const server = await startServer({ settings, logger, clock: { now: () => new Date() }, mailer: terminalMailer });
+const externalServices = addPretendStore(createExternalServices(settings, logger));
+const server = await startServer({ ...externalServices, mailer: terminalMailer });
 void new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
   .then(server.stop)
   .then(() => process.exit(0));

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
-import { createSmtpMailer } from './mail/mailer';
+import { createExternalServices } from './external-services';
 import { parseSettings } from './settings';
 import { startServer } from './start-server';
 
@@ -14,10 +14,7 @@ async function runServer(): Promise<void> {
   if (!existsSync(BROWSER_APP_DIRECTORY)) throw new Error('The browser app is not built: run `npm run build`');
   logger.level = settings.LOG_LEVEL;
 
-  const server = await startServer(
-    { settings, logger, clock: { now: () => new Date() }, mailer: createSmtpMailer(settings) },
-    BROWSER_APP_DIRECTORY,
-  );
+  const server = await startServer(createExternalServices(settings, logger), BROWSER_APP_DIRECTORY);
   logger.info({ port: server.port }, 'Server started');
 
   const signal = await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));

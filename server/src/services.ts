@@ -4,6 +4,8 @@ import type { SessionTokens } from './accounts/session-tokens';
 import type { Feature } from './feature';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
+import type { IdentityProviders } from './social-sign-in/identity-provider';
+import type { Stores } from './subscriptions/store';
 
 export interface Clock {
   now(): Date;
@@ -15,6 +17,8 @@ export interface ExternalServices {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  stores: Stores;
+  identityProviders: IdentityProviders;
 }
 
 /** What routes and jobs use. */

@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pino } from 'pino';
 import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from '../../dev/database';
-import { createSmtpMailer } from '../../src/mail/mailer';
+import { addPretendStore } from '../../dev/pretend-store';
+import { createExternalServices } from '../../src/external-services';
 import { parseSettings } from '../../src/settings';
 import { startServer } from '../../src/start-server';
 import { startMailbox } from './mailbox';
@@ -53,7 +54,7 @@ export async function startTestServer({
   const clock = createTestClock();
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'error' });
   const server = await startServer(
-    { settings, clock, logger, mailer: createSmtpMailer(settings), ...externalServices },
+    { ...addPretendStore(createExternalServices(settings, logger, clock)), ...externalServices },
     browserAppDirectory,
   );
   return {

@@ -1,3 +1,4 @@
+import { LIMITS } from '@golf/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Medal from 'lucide-react-native/icons/medal';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -14,10 +15,10 @@ import { SlantedFill } from '../../ui/tag';
 const PAID_FEATURES = [
   { icon: Trophy, title: 'Trips and seasons', subtitle: 'Teams, live standings and a TV board' },
   { icon: Medal, title: 'The Points Race', subtitle: 'Best rounds count, with finishing bonuses' },
-  { icon: Wallet, title: 'Trip expenses', subtitle: 'Who paid, and the fewest ways to settle' },
+  { icon: Wallet, title: 'Trip expenses', subtitle: 'Who paid, who owes and how to settle' },
   { icon: BookOpen, title: 'Stories', subtitle: 'Every comeback and collapse, written up' },
   { icon: ScanLine, title: 'Scorecard uploads', subtitle: 'A photo of the card becomes a result' },
-  { icon: Users, title: 'Big groups', subtitle: 'More than 8 players in one round' },
+  { icon: Users, title: 'Big groups', subtitle: `More than ${LIMITS.freePlayersPerRound} players in one round` },
 ];
 
 const styles = StyleSheet.create({

@@ -1,33 +1,48 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
+import { useUser } from '../../account/context';
+import { Button } from '../../ui/button';
+import { Icon, type Glyph } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
-import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { createThemedStyles, SPACING } from '../../ui/theme';
-import { PaidFeatures } from './paid-features';
-import { TrophyArt } from './trophy-art';
+import { PaywallLayout } from './paywall-layout';
+import { StorePaywall } from './store-paywall';
+import { useEntitlements, useEntitlementStatus } from './use-entitlements';
 
-const useStyles = createThemedStyles((colors) => ({
-  hero: { backgroundColor: colors.band, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  content: { padding: SPACING.lg },
-}));
+function NoticePaywall({ icon, title, message }: { icon: Glyph; title: string; message: string }): ReactNode {
+  const footer = (
+    <>
+      <Row gap="md">
+        <Icon glyph={icon} size={28} />
+        <Column gap="xxs" isFlexible>
+          <Text variant="title">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {message}
+          </Text>
+        </Column>
+      </Row>
+      <Button label="Done" onPress={goBack} />
+    </>
+  );
+  return <PaywallLayout footer={footer} />;
+}
 
 export function PaywallScreen(): ReactNode {
-  const styles = useStyles();
+  const { isPro } = useUser();
+  const { storeId } = useEntitlements();
+  // The cached `isPro` is stale when the server has just refused a lapsed account.
+  useEntitlementStatus();
+
+  if (isPro)
+    return <NoticePaywall icon={CircleCheck} title="You have Pro" message="All of this is yours, on every device." />;
+  if (storeId) return <StorePaywall />;
   return (
-    <Screen title="Golf Match Pro" layout="flush" onBack={goBack}>
-      <Row style={styles.hero}>
-        <Column gap="xs" isFlexible>
-          <Text variant="display" color="onBand">
-            Play for the cup
-          </Text>
-          <Text color="onBandMuted">One subscription covers everyone in your events. Scoring is always free.</Text>
-        </Column>
-        <TrophyArt size={112} />
-      </Row>
-      <Column gap="lg" style={styles.content}>
-        <PaidFeatures />
-      </Column>
-    </Screen>
+    <NoticePaywall
+      icon={Smartphone}
+      title="Subscribe on your phone"
+      message="Sign in to Golf Match for iPhone or Android and open Profile. Pro then works here too. New subscribers get 7 days free."
+    />
   );
 }
