@@ -4,7 +4,11 @@ const BAND_COLOR = '#0A1633';
 /** The shared links that open in the app when it is installed. */
 const LINK_PATH_PREFIXES = ['/join', '/follow', '/guest', '/tv', '/event'];
 
-const { APP_IDENTIFIER = 'com.example.golfmatch', EXPO_PUBLIC_SERVER_URL = '' } = process.env;
+const {
+  APP_IDENTIFIER = 'com.example.golfmatch',
+  EXPO_PUBLIC_SERVER_URL = '',
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+} = process.env;
 const linkHosts = EXPO_PUBLIC_SERVER_URL.startsWith('https://') ? [new URL(EXPO_PUBLIC_SERVER_URL).host] : [];
 
 const config: ExpoConfig = {
@@ -67,5 +71,10 @@ const config: ExpoConfig = {
     ],
   ],
 };
+
+if (EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID) {
+  const iosUrlScheme = EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
+  config.plugins?.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
+}
 
 export default config;

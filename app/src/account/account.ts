@@ -20,6 +20,8 @@ export interface Account {
   rounds: RoundStore;
   /** Fetches the user again and updates the cached session. */
   refreshUser(): Promise<void>;
+  /** Stops syncing and empties the account's local store, after the account is deleted. */
+  eraseLocalData(): Promise<void>;
   close(): void;
 }
 
@@ -71,6 +73,11 @@ export async function openAccount({
     queryClient,
     rounds,
     refreshUser,
+    eraseLocalData() {
+      stopPersistingQueries();
+      rounds.stop();
+      return database.deleteAllRows();
+    },
     close() {
       unsubscribeFromReconnect();
       stopPersistingQueries();

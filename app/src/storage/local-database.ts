@@ -31,6 +31,11 @@ export class LocalDatabase {
     return rows as Row[];
   }
 
+  async deleteAllRows(): Promise<void> {
+    const tables = await this.readRows<{ name: string }>(`select name from sqlite_master where type = 'table'`);
+    await this.runTransaction(tables.map(({ name }) => [`delete from ${name}`, []]));
+  }
+
   async runTransaction(statements: SqlStatement[]): Promise<void> {
     if (statements.length > 0) await this.queue.runTask(() => this.connection.executeBatch(statements));
   }

@@ -3,6 +3,7 @@ import {
   formatCount,
   type Actor,
   type ApiError,
+  type Cell,
   type Op,
   type OpOutcome,
   type Round,
@@ -10,6 +11,12 @@ import {
 } from '@golf/core';
 import type { LocalRound, LocalRoundUpdate } from './local-round';
 import { createOverwriteNotice, createRefusalNotice, type Notice, type OwnEntry } from './notices';
+
+function listCells(round: Round | undefined): (Cell & OwnEntry)[] {
+  return Object.entries(round?.scores ?? {}).flatMap(([ballId, cells]) =>
+    Object.entries(cells).map(([hole, cell]) => ({ ballId, hole: Number(hole), ...cell })),
+  );
+}
 
 /** Returns the actor's newest answered entry in each cell that has no newer entry still queued. */
 function listOwnEntries(
@@ -20,10 +27,8 @@ function listOwnEntries(
 ): OwnEntry[] {
   const entriesByCell = new Map<string, OwnEntry>();
   const playerId = previousRound && findActorPlayerId(previousRound, actor);
-  for (const [ballId, cells] of Object.entries(previousRound?.scores ?? {})) {
-    for (const [hole, { gross, opId, enteredBy }] of Object.entries(cells)) {
-      if (enteredBy === playerId) entriesByCell.set(`${ballId}:${hole}`, { ballId, hole: Number(hole), gross, opId });
-    }
+  for (const cell of listCells(previousRound)) {
+    if (cell.enteredBy === playerId) entriesByCell.set(`${cell.ballId}:${cell.hole}`, cell);
   }
   for (const op of answeredOps) {
     if (op.type === 'score')
@@ -44,6 +49,24 @@ function listOverwriteNotices(round: Round, ownEntries: OwnEntry[]): Notice[] {
   });
 }
 
+/**
+ * A cell's `updatedAt` never decreases, unless the server was restored from a backup. Such cells are
+ * queued again under their original op ids, so that copies from several phones are applied once.
+ */
+function listRolledBackScores(previousRound: Round | undefined, round: Round, clockOffsetMs: number): Op[] {
+  return listCells(previousRound)
+    .filter(({ ballId, hole, updatedAt }) => (round.scores[ballId]?.[hole]?.updatedAt ?? -1) < updatedAt)
+    .map(({ ballId, hole, gross, opId, updatedAt }) => ({
+      type: 'score',
+      id: opId,
+      updatedAt: updatedAt - clockOffsetMs,
+      ballId,
+      hole,
+      gross,
+      seenOpId: null,
+    }));
+}
+
 /** Adopts `snapshot`, removes the ops that `outcomes` answer, and reports every own change that is not on the card. */
 export function reconcileSnapshot(
   local: LocalRound,
@@ -62,9 +85,12 @@ export function reconcileSnapshot(
     else if (outcome.status === 'refused') refusalNotices.push(createRefusalNotice(snapshot.round, op, outcome.reason));
     else answeredOps.push(op);
   }
-  const ownEntries = listOwnEntries(local.record.snapshot?.round, actor, answeredOps, queuedOps);
+  const previousRound = local.record.snapshot?.round;
+  const addedOps = listRolledBackScores(previousRound, snapshot.round, clockOffsetMs);
+  const ownEntries = listOwnEntries(previousRound, actor, answeredOps, [...queuedOps, ...addedOps]);
   return {
     record: { snapshot, clockOffsetMs, refusal: null },
+    addedOps,
     removedOpIds: [...outcomesByOpId.keys()],
     addedNotices: [...refusalNotices, ...listOverwriteNotices(snapshot.round, ownEntries)],
   };

@@ -3,6 +3,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const POOL_SIZE = 10;
+/** Releases the row locks of a process that vanished without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 export const CONNECTION_TIMEOUT_MS = 5000;
 
 // A `date` column stays a YYYY-MM-DD string; the default parser would shift it by the process's time zone.
@@ -11,7 +13,12 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 export function createDatabaseClient(databaseUrl: string, logger: Logger): Knex {
   return knex({
     client: 'pg',
-    connection: { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true },
+    connection: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
     pool: { min: 0, max: POOL_SIZE },
     // Keeps bound values, which include users' data, out of error messages and logs.
     compileSqlOnError: false,

@@ -1,8 +1,11 @@
-import { Logger, run, type TaskList } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import pg from 'pg';
 import type { Services } from '../services';
+import { startHeartbeat } from './heartbeat';
 
 const CONCURRENCY = 4;
+const POLL_INTERVAL_MS = 1000;
 
 export interface Worker {
   stop(): Promise<void>;
@@ -20,7 +23,13 @@ export async function startWorker(services: Services): Promise<Worker> {
   pgPool.on('error', logConnectionError);
   pgPool.on('connect', (client) => client.on('error', logConnectionError));
 
+  let stopHeartbeat: (() => Promise<void>) | undefined;
+  const events: WorkerEvents = new EventEmitter();
+  events.once('pool:create', ({ workerPool }) => (stopHeartbeat = startHeartbeat(services, workerPool.id)));
+
   const runner = await run({
+    events,
+    pollInterval: POLL_INTERVAL_MS,
     pgPool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
@@ -31,6 +40,7 @@ export async function startWorker(services: Services): Promise<Worker> {
   return {
     async stop() {
       await runner.stop();
+      await stopHeartbeat?.();
       await pgPool.end();
     },
   };
