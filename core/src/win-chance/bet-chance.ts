@@ -6,11 +6,27 @@ import type { PublicRound } from '../rounds/round';
 import { createCertainChance, listHoleChances, type Chance } from './hole-chance';
 
 /**
+ * No handicap is exact and form varies, by about three strokes a round for each side. These are the three-point
+ * Gauss-Hermite nodes of that difference, as factors on the odds of winning every hole.
+ */
+const FORM_SCENARIOS = [
+  { weight: 1 / 6, factor: 1.35 },
+  { weight: 2 / 3, factor: 1 },
+  { weight: 1 / 6, factor: 1 / 1.35 },
+];
+
+const SHARE_PRECISION = 1e12;
+
+function applyForm({ win, halve, lose }: Chance, factor: number): Chance {
+  const total = win * factor + halve + lose / factor;
+  return { win: (win * factor) / total, halve: halve / total, lose: lose / factor / total };
+}
+
+/**
  * Returns the exact chance from `lead` over the remaining `holeChances`. Playing on after a close-out cannot change
  * the sign of the lead, so the distribution of the lead after the last hole decides the bet.
  */
-function getChanceFromLead(lead: number, holeChances: readonly Chance[]): Chance {
-  if (Math.abs(lead) > holeChances.length) return createCertainChance(lead);
+function accumulateHoles(lead: number, holeChances: readonly Chance[]): Chance {
   // After n holes, index i is the probability that the lead has changed by i − n.
   let probabilities = [1];
   for (const { win, halve, lose } of holeChances) {
@@ -24,10 +40,23 @@ function getChanceFromLead(lead: number, holeChances: readonly Chance[]): Chance
   }
   const levelIndex = holeChances.length - lead;
   return {
-    win: sumNumbers(probabilities.slice(levelIndex + 1).reverse()),
+    win: sumNumbers(probabilities.slice(levelIndex + 1)),
     halve: getItem(probabilities, levelIndex),
     lose: sumNumbers(probabilities.slice(0, levelIndex)),
   };
+}
+
+function getChanceFromLead(lead: number, holeChances: readonly Chance[]): Chance {
+  if (Math.abs(lead) > holeChances.length || holeChances.length === 0) return createCertainChance(lead);
+  const chance = { win: 0, halve: 0, lose: 0 };
+  for (const { weight, factor } of FORM_SCENARIOS) {
+    const scenarioChances = holeChances.map((holeChance) => applyForm(holeChance, factor));
+    const { win, halve, lose } = accumulateHoles(lead, scenarioChances);
+    chance.win += weight * win;
+    chance.halve += weight * halve;
+    chance.lose += weight * lose;
+  }
+  return chance;
 }
 
 /**
@@ -42,7 +71,8 @@ export function getBetChance(round: PublicRound, match: MatchPlayMatch, result: 
 
 /** Reduces `chance` to one figure from 0 to 1, in which a half counts 0.5. */
 export function getExpectedShare({ win, lose }: Chance): number {
-  return Math.min(Math.max(0.5 + (win - lose) / 2, 0), 1);
+  // Rounding removes floating-point error, so that an even match is exactly 0.5.
+  return Math.round((0.5 + (win - lose) / 2) * SHARE_PRECISION) / SHARE_PRECISION;
 }
 
 /** Returns the first side's expected share of the overall bet. */
