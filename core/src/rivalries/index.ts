@@ -1,1 +1,5 @@
-export {};
+export * from './meetings';
+export * from './rivalry';
+export * from './round-entry';
+export * from './round-rivals';
+export * from './stroke-suggestion';

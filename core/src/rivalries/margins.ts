@@ -1,0 +1,20 @@
+import type { MatchResult } from '../formats/result';
+import type { Match } from '../rounds/match';
+
+/** What a match's margin is measured in. */
+export type Scoring = 'matchPlay' | 'skins' | 'wolf' | 'vegas' | 'stableford' | 'strokes';
+
+/** `routMargin` is a one-sided margin over 18 holes. It makes margins comparable between formats. */
+export const MARGIN_SCALES: Record<Scoring, { unit: string; routMargin: number }> = {
+  matchPlay: { unit: 'hole', routMargin: 5 },
+  skins: { unit: 'skin', routMargin: 7 },
+  wolf: { unit: 'point', routMargin: 6 },
+  vegas: { unit: 'point', routMargin: 70 },
+  stableford: { unit: 'point', routMargin: 8 },
+  strokes: { unit: 'stroke', routMargin: 8 },
+};
+
+export function getScoring(match: Match, result: MatchResult): Scoring {
+  if (result.kind !== 'ranked') return result.kind;
+  return match.format === 'stableford' ? 'stableford' : 'strokes';
+}
