@@ -1,1 +1,3 @@
 export * from './phrasing';
+export * from './rivalry-text';
+export * from './story';

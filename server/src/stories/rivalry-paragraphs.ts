@@ -1,0 +1,26 @@
+import { describeRivalryEffect, findStoryRivals, getItem, listSharedMatches } from '@golf/core';
+import type { Knex } from 'knex';
+import type { ScoredRound } from '../feature';
+import { listSharedRounds, type PersonPair } from '../rivalries/entries';
+
+/**
+ * Returns what each match did to a rivalry, by match id. It depends on earlier rounds, so it is written for each
+ * request: a stored copy would turn false when one of them is corrected or deleted.
+ */
+export async function writeRivalryParagraphs(db: Knex, { round, result }: ScoredRound): Promise<Map<string, string>> {
+  const subjects = round.matches.flatMap((match, matchIndex) => {
+    const rivals = findStoryRivals(round, match, getItem(result.matches, matchIndex));
+    return rivals ? { matchId: match.id, matchIndex, rivals } : [];
+  });
+  const pairs = subjects.map(({ rivals: [first, second] }): PersonPair => [first.personId, second.personId]);
+  const histories = await listSharedRounds(db, pairs);
+
+  const paragraphs = new Map<string, string>();
+  subjects.forEach(({ matchId, matchIndex, rivals }, subjectIndex) => {
+    const { meetings } = listSharedMatches(getItem(histories, subjectIndex));
+    const index = meetings.findIndex((meeting) => meeting.roundId === round.id && meeting.matchIndex === matchIndex);
+    const outcomes = meetings.slice(0, index + 1).map((meeting) => meeting.outcome);
+    if (outcomes.length > 0) paragraphs.set(matchId, describeRivalryEffect(matchId, rivals, outcomes));
+  });
+  return paragraphs;
+}
