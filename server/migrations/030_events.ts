@@ -53,6 +53,7 @@ export async function up(db: Knex): Promise<void> {
       plan jsonb not null
     );
     create index on event_rounds (event_id, date);
+    create index on event_rounds using gin ((plan -> 'substitutes') jsonb_path_ops);
 
     create table event_join_requests (
       id uuid primary key default gen_random_uuid(),

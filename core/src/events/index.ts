@@ -1,6 +1,15 @@
 export * from './event';
+export * from './event-formats';
 export * from './limits';
+export { measureMatchups, type MatchupFigures } from './matchups/figures';
+export * from './matchups/generate';
+export * from './plan-editing';
+export * from './plan-validation';
 export * from './planned-round';
+export * from './replies';
 export * from './requests';
+export * from './roster-text';
 export * from './round-setup';
+export * from './schedule';
 export * from './settings';
+export * from './team-balance';

@@ -7,4 +7,5 @@ export const EVENT_LIMITS = {
   teams: 24,
   rounds: 60,
   points: 1000,
+  eventsPerOwner: 100,
 } as const;

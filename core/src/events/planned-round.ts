@@ -25,14 +25,18 @@ const matchupSchema = z.object({
 
 const plannedGroupSchema = z.object({ teeTime: teeTimeSchema.nullable(), memberIds: memberIdsSchema });
 
+/** An account or a guest. */
+export const eventPersonSchema = z
+  .object({
+    name: nameSchema,
+    handicapIndex: handicapIndexSchema,
+    userId: idSchema.nullable(),
+    guestId: idSchema.nullable(),
+  })
+  .refine(({ userId, guestId }) => (userId === null) !== (guestId === null), 'Expected either a userId or a guestId.');
+
 /** Plays off their own handicap for the points of the member with `memberId`. */
-const substituteSchema = z.object({
-  memberId: idSchema,
-  name: nameSchema,
-  handicapIndex: handicapIndexSchema,
-  userId: idSchema.nullable(),
-  guestId: idSchema.nullable(),
-});
+const substituteSchema = eventPersonSchema.safeExtend({ memberId: idSchema });
 
 export const roundPlanSchema = z.object({
   id: idSchema,
@@ -46,6 +50,8 @@ export const roundPlanSchema = z.object({
   teeId: idSchema,
   holes: playingOrderSchema,
   format: formatSchema,
+  /** The players on each side of a scramble or shamble; other formats ignore it. */
+  sideSize: z.int().min(2).max(4),
   isNassau: z.boolean(),
   /** Null selects the format's default, here and in `allowancePct`. */
   handicapMode: handicapModeSchema.nullable(),
@@ -82,6 +88,14 @@ export function isAwaitingStart(plannedRound: PlannedRound): boolean {
 
 export function listPlayingMemberIds(plan: Pick<RoundPlan, 'groups'>): string[] {
   return plan.groups.flatMap((group) => group.memberIds);
+}
+
+/** Returns HH:MM, or null when the round has no tee times. */
+export function getTeeTime(plan: RoundPlan, groupIndex: number): string | null {
+  const ownTeeTime = plan.groups[groupIndex]?.teeTime ?? null;
+  if (ownTeeTime !== null || plan.firstTeeTime === null) return ownTeeTime;
+  const offsetMs = groupIndex * plan.teeIntervalMinutes * 60_000;
+  return new Date(Date.parse(`1970-01-01T${plan.firstTeeTime}:00Z`) + offsetMs).toISOString().slice(11, 16);
 }
 
 /** Returns the match that `matchup` becomes. Its player ids are member ids. */

@@ -4,7 +4,7 @@ import { teeNameSchema } from '../courses/tee';
 import { handicapIndexSchema } from '../handicaps/handicap-index';
 import { idSchema, nameSchema } from '../input/schemas';
 import { EVENT_LIMITS } from './limits';
-import { roundPlanSchema } from './planned-round';
+import { eventPersonSchema, roundPlanSchema } from './planned-round';
 import { eventSettingsSchema } from './settings';
 
 export const MEMBER_LIMIT_MESSAGE = `An event has at most ${EVENT_LIMITS.members} members.`;
@@ -16,15 +16,7 @@ export const eventItemParamSchema = z.object({ id: idSchema, itemId: idSchema })
 export const newEventSchema = z.object({ id: idSchema, settings: eventSettingsSchema });
 export const eventSettingsUpdateSchema = z.object({ revision: z.int32(), settings: eventSettingsSchema });
 
-const newMemberSchema = z
-  .object({
-    id: idSchema,
-    name: nameSchema,
-    handicapIndex: handicapIndexSchema,
-    userId: idSchema.nullable(),
-    guestId: idSchema.nullable(),
-  })
-  .refine((member) => member.userId !== null || member.guestId !== null, 'A member needs a userId or a guestId.');
+const newMemberSchema = eventPersonSchema.safeExtend({ id: idSchema });
 
 export const newMembersSchema = z.object({
   members: z.array(newMemberSchema).max(EVENT_LIMITS.members, MEMBER_LIMIT_MESSAGE),

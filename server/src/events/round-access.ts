@@ -1,17 +1,62 @@
-import { ApiError, type Round } from '@golf/core';
+import { ApiError, isSamePerson, listCurrentMembers, requireDefined, type Round, type Substitute } from '@golf/core';
 import type { Knex } from 'knex';
+import { resolveAddedGuests } from '../guests/round-access';
+import { requireEventMember } from './access';
+import { lockEvent } from './storage';
 
-/** True when the round's event lets `userId`, who is not one of its players, open and score it. */
-export async function canOpenEventRound(_db: Knex, _round: Round, _userId: string): Promise<boolean> {
-  return false;
+async function findRole(db: Knex, round: Round, userId: string): Promise<string | undefined> {
+  if (round.eventId === null) return undefined;
+  const [role] = await db('event_members')
+    .where({ event_id: round.eventId, user_id: userId, has_left: false })
+    .pluck<string[]>('role');
+  return role;
+}
+
+/** True when `userId`, who is not one of the round's players, may watch it as a member of its event. */
+export async function canOpenEventRound(db: Knex, round: Round, userId: string): Promise<boolean> {
+  return (await findRole(db, round, userId)) !== undefined;
+}
+
+/** True when `userId`, who is not one of the round's players, may change it as an organizer of its event. */
+export async function canScoreEventRound(db: Knex, round: Round, userId: string): Promise<boolean> {
+  const role = await findRole(db, round, userId);
+  return role !== undefined && role !== 'player';
 }
 
 /** Lists the accounts that are members of the event. */
-export async function listEventUserIds(_db: Knex, _eventId: string): Promise<string[]> {
-  return [];
+export function listEventUserIds(db: Knex, eventId: string): Promise<string[]> {
+  return db('event_members').where({ event_id: eventId, has_left: false }).whereNotNull('user_id').pluck('user_id');
 }
 
-/** Authorizes the `create` op of a round with an `eventId`, including its players' account and guest links. Returns the round to store. */
-export async function authorizeEventRound(_trx: Knex, _round: Round, _userId: string, _now: Date): Promise<Round> {
-  throw new ApiError('forbidden', 'You’re not a member of that event.');
+/** Turns a new round whose event no longer exists into an ordinary round, so that its scores are not refused. */
+export async function detachFromDeletedEvent(db: Knex, round: Round): Promise<Round> {
+  if (round.eventId === null || (await db('events').where('id', round.eventId).first('id'))) return round;
+  return { ...round, eventId: null };
+}
+
+/**
+ * Authorizes the `create` op of a round with an `eventId`, and returns the round to store. The phone may have
+ * started offline from an older plan. What it played stands: a plan that was skipped or removed meanwhile comes
+ * back, and no subscription is needed. Only the links to accounts and guests are checked against the event.
+ */
+export async function authorizeEventRound(trx: Knex, round: Round, userId: string, now: Date): Promise<Round> {
+  const event = await lockEvent(trx, requireDefined(round.eventId, 'round.eventId'), now);
+  requireEventMember(event, userId);
+  const [row] = await trx('event_rounds')
+    .where({ event_id: event.id, round_id: round.id })
+    .update({ is_skipped: false, is_removed: false })
+    .returning<{ plan: { substitutes: Substitute[] } }[]>('plan');
+  if (!row) throw new ApiError('forbidden', 'That round is not in the event’s plan.');
+
+  const members = listCurrentMembers(event);
+  const people = [...members, ...row.plan.substitutes];
+  const players = round.players.map((player) =>
+    people.some((person) => person.userId !== null && person.userId === player.userId)
+      ? { ...player, guestId: null }
+      : { ...player, userId: null },
+  );
+  const ownerId = members.find(({ role }) => role === 'owner')?.userId ?? userId;
+  const eventRound = { ...round, ownerId, players };
+  const plannedPlayers = players.filter((player) => people.some((person) => isSamePerson(person, player)));
+  return resolveAddedGuests(trx, { ...eventRound, players: plannedPlayers }, eventRound, userId);
 }

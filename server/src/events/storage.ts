@@ -58,3 +58,7 @@ export async function lockEvent(trx: Knex, eventId: string, now: Date): Promise<
   await trx('events').where('id', eventId).forNoKeyUpdate().first('id');
   return getEvent(trx, eventId, now);
 }
+
+export function listStartedRoundIds(event: GolfEvent): string[] {
+  return event.rounds.filter((plan) => plan.roundStatus !== null).map((plan) => plan.roundId);
+}

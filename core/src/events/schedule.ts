@@ -1,0 +1,85 @@
+import { createRange, getItem } from '../collections';
+import type { Course } from '../courses/course';
+import { createPlayingOrder } from '../rounds/round';
+import type { GolfEvent } from './event';
+import { getSideSize, hasSides, listEventFormats } from './event-formats';
+import { normalizePlan, type IdFactory } from './plan-editing';
+import type { RoundPlan } from './planned-round';
+
+const DAY_MS = 24 * 60 * 60_000;
+const DAYS_PER_WEEK = 7;
+
+type PlanCourse = Pick<Course, 'id' | 'name' | 'tees'>;
+type CourseFields = Pick<RoundPlan, 'courseId' | 'courseName' | 'tees' | 'teeId' | 'holes'>;
+
+/** The fields of a plan that say when, where and how it is played, as opposed to who plays. */
+export type PlanDetails = Omit<RoundPlan, 'id' | 'revision' | keyof typeof EMPTY_LINEUP>;
+
+const EMPTY_LINEUP = { absentMemberIds: [], substitutes: [], groups: [], matchups: [], isSkipped: false };
+
+function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Keeps the tee name and the holes of `previous` where `course` has them. */
+export function getCourseFields(course: PlanCourse, previous?: CourseFields): CourseFields {
+  const teeName = previous?.tees.find((tee) => tee.id === previous.teeId)?.name;
+  const tee = course.tees.find(({ name }) => name === teeName) ?? getItem(course.tees, 0);
+  const allHoles = createPlayingOrder(tee.pars.length === 9 ? 9 : 18, 1);
+  const holes = previous?.holes.every((hole) => allHoles.includes(hole)) ? previous.holes : allHoles;
+  return { courseId: course.id, courseName: course.name, tees: course.tees, teeId: tee.id, holes };
+}
+
+export function createFirstPlanDetails(event: GolfEvent, course: PlanCourse, date: string): PlanDetails {
+  return {
+    ...getCourseFields(course),
+    date,
+    format: getItem(listEventFormats(event.scoringMode), 0),
+    sideSize: 2,
+    isNassau: false,
+    handicapMode: null,
+    allowancePct: null,
+    firstTeeTime: null,
+    teeIntervalMinutes: 10,
+  };
+}
+
+/** Suggests the event's last round again, a day later on a trip and a week later in a season. */
+export function suggestNextPlanDetails(event: GolfEvent): PlanDetails | null {
+  const lastRound = event.rounds[event.rounds.length - 1];
+  if (!lastRound) return null;
+  return { ...lastRound, date: addDaysToDate(lastRound.date, event.type === 'season' ? DAYS_PER_WEEK : 1) };
+}
+
+export function listWeeklyDates(firstDate: string, weekCount: number): string[] {
+  return createRange(0, weekCount - 1).map((weekIndex) => addDaysToDate(firstDate, weekIndex * DAYS_PER_WEEK));
+}
+
+/** Returns `weekCount` unsaved plans, a week apart, with nobody in them yet. */
+export function createWeeklyPlans(details: PlanDetails, weekCount: number, createId: IdFactory): RoundPlan[] {
+  return listWeeklyDates(details.date, weekCount).map((date) => ({
+    ...details,
+    ...EMPTY_LINEUP,
+    id: createId(),
+    revision: 0,
+    date,
+  }));
+}
+
+/** True when the matchups made for `plan` also suit `changedPlan`, as best-ball pairs suit alternate shot. */
+export function canKeepMatchups(plan: RoundPlan, changedPlan: RoundPlan): boolean {
+  if (!hasSides(changedPlan.format)) return true;
+  return hasSides(plan.format) && getSideSize(plan) === getSideSize(changedPlan);
+}
+
+export function changePlanDetails(plan: RoundPlan, changes: Partial<PlanDetails>, createId: IdFactory): RoundPlan {
+  const changedPlan = { ...plan, ...changes };
+  return canKeepMatchups(plan, changedPlan)
+    ? normalizePlan(changedPlan, createId)
+    : { ...changedPlan, groups: [], matchups: [] };
+}
+
+/** Returns "Round 2" on a trip and "Week 2" in a season. */
+export function getPlannedRoundTitle(event: Pick<GolfEvent, 'type' | 'rounds'>, planId: string): string {
+  return `${event.type === 'season' ? 'Week' : 'Round'} ${event.rounds.findIndex(({ id }) => id === planId) + 1}`;
+}
