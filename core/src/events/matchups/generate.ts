@@ -1,4 +1,4 @@
-import { requireDefined } from '../../collections';
+import { getItem, requireDefined } from '../../collections';
 import { getEventMember, listCurrentMembers, type GolfEvent } from '../event';
 import { getSideSize, hasSides } from '../event-formats';
 import { normalizePlan, type IdFactory } from '../plan-editing';
@@ -37,6 +37,12 @@ function listAvailableIds(event: GolfEvent, plan: RoundPlan): string[] {
     .map((member) => member.id);
 }
 
+/** Teams meet in a round robin, and so do the members of a singles season. */
+function usesRoundRobin(event: GolfEvent, plan: RoundPlan): boolean {
+  if (event.scoringMode === 'teamMatch') return hasSides(plan.format);
+  return event.type === 'season' && plan.format === 'singles';
+}
+
 function createRoundRobin(event: GolfEvent, keptPlans: RoundPlan[], seed: number): RoundRobin {
   const members = listCurrentMembers(event);
   const isTeamEvent = event.scoringMode === 'teamMatch';
@@ -45,7 +51,7 @@ function createRoundRobin(event: GolfEvent, keptPlans: RoundPlan[], seed: number
     entrants.map(({ id }) => id),
     seed,
   );
-  for (const plan of keptPlans.filter((keptPlan) => isRoundRobinWeek(event, keptPlan))) {
+  for (const plan of keptPlans.filter((keptPlan) => usesRoundRobin(event, keptPlan))) {
     const { opponents } = listMeetings(getPlanLineup(plan));
     roundRobin.recordWeek(
       opponents.map(([first, second]): Pair<string> => [getEntrantId(event, first), getEntrantId(event, second)]),
@@ -54,32 +60,30 @@ function createRoundRobin(event: GolfEvent, keptPlans: RoundPlan[], seed: number
   return roundRobin;
 }
 
-/** In a season, teams meet in a round robin, and so do the members of a singles league. */
-function isRoundRobinWeek(event: GolfEvent, plan: RoundPlan): boolean {
-  if (event.type !== 'season') return false;
-  return event.scoringMode === 'teamMatch' ? hasSides(plan.format) : plan.format === 'singles';
-}
-
 function createDraft(event: GolfEvent, plan: RoundPlan, roundRobin: RoundRobin): Draft {
   const memberIds = listAvailableIds(event, plan);
   if (!hasSides(plan.format))
     return { lineup: createSidelessLineup(memberIds, plan.format === 'wolf' ? 3 : 2), pools: [memberIds] };
 
   const sideSize = getSideSize(plan);
-  const listEntrantMembers = (entrantId: string): string[] =>
-    memberIds.filter((memberId) => getEntrantId(event, memberId) === entrantId);
-  if (isRoundRobinWeek(event, plan)) {
-    const teamIds = event.teams.map((team) => team.id);
-    const fixtures = roundRobin
-      .dealWeek([...new Set(memberIds.map((memberId) => getEntrantId(event, memberId)))])
-      .map((pair) => [...pair].sort((left, right) => teamIds.indexOf(left) - teamIds.indexOf(right)))
-      .map((pair) => pair.map(listEntrantMembers));
-    return { lineup: createSidedLineup(fixtures, sideSize), pools: fixtures.flat() };
-  }
-  if (event.scoringMode !== 'teamMatch')
+  if (!usesRoundRobin(event, plan))
     return { lineup: createSidedLineup([splitEvenly(memberIds, 2)], sideSize), pools: [memberIds] };
-  const teams = event.teams.map((team) => listEntrantMembers(team.id));
-  return { lineup: createSidedLineup([teams], sideSize), pools: teams };
+
+  const entrantIds = [...new Set(memberIds.map((memberId) => getEntrantId(event, memberId)))];
+  const pairs = roundRobin.dealWeek(entrantIds);
+  // Nobody has a bye on a trip: all teams share one fixture, in which neighbours are matched first.
+  const entrantIdsByFixture = event.type === 'season' ? pairs : [[...new Set([...pairs.flat(), ...entrantIds])]];
+  const fixtures = entrantIdsByFixture.map((fixtureIds) =>
+    fixtureIds.map((entrantId) => memberIds.filter((memberId) => getEntrantId(event, memberId) === entrantId)),
+  );
+  return { lineup: createSidedLineup(fixtures, sideSize), pools: fixtures.flat() };
+}
+
+/** Puts the sides in the order of their teams, so that a team has the same side colour in every match. */
+function sortSides(event: GolfEvent, sides: string[][]): string[][] {
+  const getTeamIndex = (side: string[]): number =>
+    event.teams.findIndex((team) => team.id === getEntrantId(event, getItem(side, 0)));
+  return [...sides].sort((left, right) => getTeamIndex(left) - getTeamIndex(right));
 }
 
 /** Returns the user-facing reason why matchups cannot be generated yet, or null. */
@@ -135,7 +139,7 @@ export function generateMatchups(event: GolfEvent, planIds: string[], seed: numb
       {
         ...plan,
         groups: groups.map((memberIds, index) => ({ teeTime: plan.groups[index]?.teeTime ?? null, memberIds })),
-        matchups: matches.map((sides) => ({ id: createId(), format: plan.format, sides })),
+        matchups: matches.map((sides) => ({ id: createId(), format: plan.format, sides: sortSides(event, sides) })),
       },
       createId,
     );

@@ -28,14 +28,11 @@ function splitIntoSides<Item>(teams: Item[][], sideSize: number): Item[][][] {
  */
 function pairSides<Item>(sidesByTeam: Item[][][]): Item[][][][] {
   const queues = sidesByTeam.map((sides) => [...sides]);
-  const allSides = sidesByTeam.flat();
-  const sortByTeam = (sides: Item[][]): Item[][] =>
-    sides.sort((left, right) => allSides.indexOf(left) - allSides.indexOf(right));
   const matches: Item[][][] = [];
   for (;;) {
     const longestQueues = queues.filter((queue) => queue.length > 0).sort((left, right) => right.length - left.length);
     if (longestQueues.length < 2) break;
-    matches.push(sortByTeam(longestQueues.slice(0, 2).flatMap((queue) => queue.splice(0, 1))));
+    matches.push(longestQueues.slice(0, 2).flatMap((queue) => queue.splice(0, 1)));
   }
 
   const matchSets = matches.map((match) => [match]);
@@ -43,7 +40,7 @@ function pairSides<Item>(sidesByTeam: Item[][][]): Item[][][][] {
     for (const [index, side] of leftoverSides.entries()) {
       const matchSet = matchSets[matchSets.length - 1 - (index % matchSets.length)];
       const opponent = matchSet?.[0]?.find((other) => !getItem(sidesByTeam, teamIndex).includes(other));
-      if (matchSet && opponent) matchSet.push(sortByTeam([side, opponent]));
+      if (matchSet && opponent) matchSet.push([side, opponent]);
     }
   }
   return matchSets;
