@@ -22,7 +22,7 @@ import type { StoreClient, StorePurchase } from '../src/services/store-client';
 import { hasErrorCode } from './native-errors';
 import { getProductPricing, selectPlayOffer } from './store-pricing';
 
-/** `initConnection` returns at once when the connection is already open. */
+/** Runs before every call, because the store can close the connection at any time. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) throw new Error('initConnection returned false');
 }

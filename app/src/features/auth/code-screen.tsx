@@ -1,40 +1,33 @@
 import { codeConfirmationSchema, type CodePurpose } from '@golf/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { usePublicApi, useSessionStore } from '../../account/context';
-import { readJson } from '../../api/client';
+import { usePublicApi } from '../../account/context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { showError, showToast } from '../../ui/toasts';
-import type { Credentials } from './credentials-form';
 import { rethrowSignInError } from './sign-in-errors';
 
 interface CodeScreenProps {
-  credentials: Credentials;
+  email: string;
   purpose: CodePurpose;
+  onConfirm(code: string): Promise<void>;
   onBack(): void;
 }
 
 const codeFormSchema = codeConfirmationSchema.pick({ code: true });
 
-export function CodeScreen({ credentials, purpose, onBack }: CodeScreenProps): ReactNode {
+export function CodeScreen({ email, purpose, onConfirm, onBack }: CodeScreenProps): ReactNode {
   const api = usePublicApi();
-  const sessionStore = useSessionStore();
   const form = useSchemaForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
-    onSubmit: async ({ code }) => {
-      const session = await readJson(api.auth.confirmation.$post({ json: { ...credentials, code } })).catch(
-        rethrowSignInError,
-      );
-      await sessionStore.saveSession(session);
-    },
+    onSubmit: ({ code }) => onConfirm(code).catch(rethrowSignInError),
   });
   const resendMutation = useMutation({
-    mutationFn: () => api.auth.code.$post({ json: { email: credentials.email, purpose } }),
+    mutationFn: () => api.auth.code.$post({ json: { email, purpose } }),
     onSuccess: () => showToast('A new code is on its way'),
     onError: showError,
   });
@@ -45,7 +38,7 @@ export function CodeScreen({ credentials, purpose, onBack }: CodeScreenProps): R
       onBack={onBack}
       footer={<Button label="Confirm" isBusy={form.isSubmitting} onPress={form.submitForm} />}
     >
-      <Text>Enter the 6-digit code that we sent to {credentials.email}.</Text>
+      <Text>Enter the 6-digit code that we sent to {email}.</Text>
       <FormField
         control={form.control}
         name="code"

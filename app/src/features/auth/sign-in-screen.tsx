@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useSessionStore } from '../../account/context';
+import { usePublicApi, useSessionStore } from '../../account/context';
+import { readJson } from '../../api/client';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChoiceGroup, type Choice } from '../../ui/choice-group';
@@ -11,9 +12,9 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
+import { SocialSignInButtons } from '../social-sign-in/social-sign-in-buttons';
 import { CodeScreen } from './code-screen';
 import { CredentialsForm, type AuthMode, type Credentials } from './credentials-form';
-import { SocialSignInButtons } from '../social-sign-in/social-sign-in-buttons';
 
 const MODE_CHOICES: Choice<AuthMode>[] = [
   { value: 'signIn', label: 'Sign in' },
@@ -27,13 +28,23 @@ const useStyles = createThemedStyles((colors) => ({
 
 export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const styles = useStyles();
-  const { wasTokenRefused } = useSessionStore();
+  const api = usePublicApi();
+  const sessionStore = useSessionStore();
   const [mode, setMode] = useState<AuthMode>('signIn');
   const [credentials, setCredentials] = useState<Credentials>({ email: '', password: '' });
   const [isAwaitingCode, setIsAwaitingCode] = useState(false);
 
+  const confirmCode = async (code: string): Promise<void> =>
+    sessionStore.saveSession(await readJson(api.auth.confirmation.$post({ json: { ...credentials, code } })));
   if (isAwaitingCode && mode !== 'signIn')
-    return <CodeScreen credentials={credentials} purpose={mode} onBack={() => setIsAwaitingCode(false)} />;
+    return (
+      <CodeScreen
+        email={credentials.email}
+        purpose={mode}
+        onConfirm={confirmCode}
+        onBack={() => setIsAwaitingCode(false)}
+      />
+    );
 
   const handleCodeSent = (sentCredentials: Credentials): void => {
     setCredentials(sentCredentials);
@@ -51,7 +62,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
         <FlagArt size={112} isOnBand />
       </Row>
       <Column gap="lg" style={styles.content}>
-        {wasTokenRefused && (
+        {sessionStore.wasTokenRefused && (
           <Banner message="You were signed out. Sign in again, and any scores saved on this phone will be sent." />
         )}
         <ChoiceGroup label="Account" isLabelHidden choices={MODE_CHOICES} value={mode} onChange={setMode} />

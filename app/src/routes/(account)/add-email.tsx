@@ -1,0 +1,1 @@
+export { AddEmailScreen as default } from '../../features/social-sign-in/add-email-screen';
