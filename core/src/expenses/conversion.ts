@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { hasDuplicates } from '../collections';
+import { createDecimalTextSchema } from '../input/schemas';
 import { currencySchema, getMinorDigitCount } from './currency';
 import { EXPENSE_LIMITS } from './expense';
 import type { Balances } from './settle-up';
@@ -7,7 +8,7 @@ import type { Balances } from './settle-up';
 const RATE_SCALE = 1e9;
 const RATE_MESSAGE = 'Enter a rate between 0.000001 and 1000000.';
 
-export const exchangeRateSchema = z.number(RATE_MESSAGE).min(0.000001, RATE_MESSAGE).max(1_000_000, RATE_MESSAGE);
+const exchangeRateSchema = z.number(RATE_MESSAGE).min(0.000001, RATE_MESSAGE).max(1_000_000, RATE_MESSAGE);
 
 /** `rate` is the value of one major unit of its `currency`, in major units of `targetCurrency`. */
 export const currencyConversionSchema = z
@@ -43,3 +44,16 @@ export function convertBalances(balances: Balances, currency: string, targetCurr
     quotients.map(({ person, floor }, index) => [person, Number(floor) + (index < roundUpCount ? 1 : 0)]),
   );
 }
+
+const rateTextSchema = createDecimalTextSchema(RATE_MESSAGE).pipe(exchangeRateSchema);
+
+/** `rates` holds the typed rates by currency. Leaving all of them empty removes the conversion. */
+export const conversionFormSchema = z
+  .object({
+    targetCurrency: currencySchema,
+    rates: z.record(z.string(), z.union([z.literal(''), rateTextSchema], RATE_MESSAGE)),
+  })
+  .transform(({ targetCurrency, rates: typedRates }): CurrencyConversion | null => {
+    const rates = Object.entries(typedRates).flatMap(([currency, rate]) => (rate === '' ? [] : { currency, rate }));
+    return rates.length === 0 ? null : { targetCurrency, rates };
+  });

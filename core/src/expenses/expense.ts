@@ -12,9 +12,6 @@ export const EXPENSE_LIMITS = {
   noteLength: 120,
 } as const;
 
-const EMPTY_SPLIT_MESSAGE = 'Choose at least one person.';
-
-export const expenseNoteSchema = createOptionalTextSchema(EXPENSE_LIMITS.noteLength);
 const amountMinorSchema = z
   .int()
   .min(1, 'Enter an amount above zero.')
@@ -25,11 +22,11 @@ const shareSchema = z.object({ memberId: idSchema, amountMinor: amountMinorSchem
 const splitSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('equal'),
-    memberIds: z.array(idSchema).min(1, EMPTY_SPLIT_MESSAGE).max(EXPENSE_LIMITS.peoplePerSplit),
+    memberIds: z.array(idSchema).max(EXPENSE_LIMITS.peoplePerSplit),
   }),
   z.object({
     type: z.literal('amounts'),
-    shares: z.array(shareSchema).min(1, EMPTY_SPLIT_MESSAGE).max(EXPENSE_LIMITS.peoplePerSplit),
+    shares: z.array(shareSchema).max(EXPENSE_LIMITS.peoplePerSplit),
   }),
 ]);
 
@@ -40,7 +37,7 @@ const expenseFieldsSchema = z.object({
   amountMinor: amountMinorSchema,
   currency: currencySchema,
   split: splitSchema,
-  note: expenseNoteSchema,
+  note: createOptionalTextSchema(EXPENSE_LIMITS.noteLength),
   date: dateSchema,
 });
 
@@ -73,6 +70,7 @@ export function listExpenseShares({ amountMinor, split }: Pick<ExpenseInput, 'am
 function findSplitError(expense: ExpenseInput): string | null {
   const shares = listExpenseShares(expense);
   const memberIds = shares.map((share) => share.memberId);
+  if (memberIds.length === 0) return 'Choose who it was for.';
   if (hasDuplicates(memberIds)) return 'Each person can have only one share.';
   if (sumNumbers(shares.map((share) => share.amountMinor)) !== expense.amountMinor)
     return 'The shares must add up to the amount.';

@@ -1,4 +1,5 @@
 import { sumNumbers } from '../collections';
+import type { GolfEvent } from '../events/event';
 import { convertBalances, type CurrencyConversion } from './conversion';
 import { EXPENSE_LIMITS, listExpenseShares, type Expense, type ExpenseInput } from './expense';
 import { MAX_EXACT_BALANCE_COUNT, settleUp, type Balances, type Payment } from './settle-up';
@@ -32,7 +33,9 @@ export interface CurrencySettlement {
 }
 
 /** An event's expenses and all that is derived from them. */
-export interface ExpenseBook {
+export interface ExpenseBook extends Pick<GolfEvent, 'members'> {
+  eventId: string;
+  eventName: string;
   /** Newest first. */
   expenses: Expense[];
   conversion: CurrencyConversion | null;

@@ -22,6 +22,7 @@ export interface EventMatch {
   title: string;
   state: PlayState;
   headline: string;
+  isVoid: boolean;
   /** Empty unless the match has exactly two sides. */
   sides: EventMatchSide[];
   /** "2 UP", "4&3" or "+12". Null when level, conceded or without two sides. */
@@ -69,6 +70,7 @@ export function createEventMatch(
     title: getMatchTitle(match),
     state: getMatchState(result),
     headline: result.headline,
+    isVoid: result.isVoid,
     sides: sides.map((playerIds) => {
       const [teamId = null, ...otherTeamIds] = listTeamIds(playerIds, members);
       return {

@@ -1,13 +1,11 @@
-import { getEventMember, listExpenseShares, toMajorUnits, type ExpenseBook, type GolfEvent } from '@golf/core';
+import { getEventMember, listExpenseShares, toMajorUnits, type ExpenseBook } from '@golf/core';
 import { createCsv, type CsvCell } from '../http/csv';
 
 /** One table with a column for each member: expenses and repayments oldest first, then balances, then payments to make. */
-export function createExpensesCsv(event: GolfEvent, { expenses, settlements }: ExpenseBook): string {
-  const getName = (memberId: string): string => getEventMember(event, memberId).name;
+export function createExpensesCsv({ members, expenses, settlements }: ExpenseBook): string {
+  const getName = (memberId: string): string => getEventMember({ members }, memberId).name;
   const createMemberCells = (amountsMinor: Record<string, number>, currency: string): CsvCell[] =>
-    event.members.map(({ id }) =>
-      amountsMinor[id] === undefined ? undefined : toMajorUnits(amountsMinor[id], currency),
-    );
+    members.map(({ id }) => (amountsMinor[id] === undefined ? undefined : toMajorUnits(amountsMinor[id], currency)));
 
   const expenseLines = [...expenses].reverse().map((expense) => {
     const { kind, date, note, payerId, amountMinor, currency } = expense;
@@ -27,6 +25,6 @@ export function createExpensesCsv(event: GolfEvent, { expenses, settlements }: E
       return ['To pay', '', `To ${getName(to)}`, getName(from), amount, currency, ...recipientCells];
     }),
   );
-  const headers = ['Type', 'Date', 'Note', 'Payer', 'Amount', 'Currency', ...event.members.map(({ name }) => name)];
+  const headers = ['Type', 'Date', 'Note', 'Payer', 'Amount', 'Currency', ...members.map(({ name }) => name)];
   return createCsv([headers, ...expenseLines, ...balanceLines, ...paymentLines]);
 }

@@ -22,9 +22,20 @@ import { getExpenseBook, saveConversion } from './storage';
 const expenseParamSchema = idParamSchema.extend({ expenseId: idSchema });
 const conversionRequestSchema = z.object({ conversion: currencyConversionSchema.nullable() });
 
+interface Caller {
+  services: Services;
+  userId: string;
+}
+
+async function readExpenses({ services: { db, clock }, userId }: Caller, eventId: string): Promise<ExpenseBook> {
+  const event = await getEvent(db, eventId, clock.now());
+  requireEventMember(event, userId);
+  return getExpenseBook(db, event);
+}
+
 /** Runs `applyWrite` for a member of a subscribed event, and returns the resulting book. */
 function writeExpenses(
-  { services, userId }: { services: Services; userId: string },
+  { services, userId }: Caller,
   eventId: string,
   applyWrite: (write: ExpenseWrite) => Promise<void>,
 ): Promise<ExpenseBook> {
@@ -35,22 +46,16 @@ function writeExpenses(
     await requireEventSubscription(trx, event, now);
     await applyWrite({ trx, event, member });
     await publishEventChange(trx, eventId);
-    return getExpenseBook(trx, eventId);
+    return getExpenseBook(trx, event);
   });
 }
 
 export const expenseRoutes = new Hono<AppEnv>()
   .get('/:id', requireUser, validateInput('param', idParamSchema), async (context) => {
-    const { db, clock } = context.var.services;
-    const event = await getEvent(db, context.req.valid('param').id, clock.now());
-    requireEventMember(event, context.var.userId);
-    return context.json(await getExpenseBook(db, event.id));
+    return context.json(await readExpenses(context.var, context.req.valid('param').id));
   })
   .get('/:id/csv', requireUser, validateInput('param', idParamSchema), async (context) => {
-    const { db, clock } = context.var.services;
-    const event = await getEvent(db, context.req.valid('param').id, clock.now());
-    requireEventMember(event, context.var.userId);
-    return context.json({ csv: createExpensesCsv(event, await getExpenseBook(db, event.id)) });
+    return context.json({ csv: createExpensesCsv(await readExpenses(context.var, context.req.valid('param').id)) });
   })
   .put(
     '/:id/conversion',

@@ -1,4 +1,5 @@
-import { createLedgers, settleLedgers, type CurrencyConversion, type Expense, type ExpenseBook } from '@golf/core';
+import { createLedgers, settleLedgers } from '@golf/core';
+import type { CurrencyConversion, Expense, ExpenseBook, GolfEvent } from '@golf/core';
 import type { Knex } from 'knex';
 
 /** The caller may add conditions. Amounts are within the safe integers, so a double holds them exactly. */
@@ -19,14 +20,25 @@ export function selectExpenses(db: Knex): Knex.QueryBuilder<Record<string, unkno
     .orderByRaw('date desc, expenses.sequence desc');
 }
 
-export async function getExpenseBook(db: Knex, eventId: string): Promise<ExpenseBook> {
+export async function getExpenseBook(
+  db: Knex,
+  { id: eventId, name: eventName, members }: GolfEvent,
+): Promise<ExpenseBook> {
   const expenses = await selectExpenses(db).where('event_id', eventId);
   const row = await db('currency_conversions')
     .where('event_id', eventId)
     .first<{ conversion: CurrencyConversion } | undefined>('conversion');
   const conversion = row?.conversion ?? null;
   const ledgers = createLedgers(expenses);
-  return { expenses, conversion, ledgers, settlements: settleLedgers(ledgers, conversion) };
+  return {
+    eventId,
+    eventName,
+    members,
+    expenses,
+    conversion,
+    ledgers,
+    settlements: settleLedgers(ledgers, conversion),
+  };
 }
 
 export async function saveConversion(trx: Knex, eventId: string, conversion: CurrencyConversion | null): Promise<void> {

@@ -1,0 +1,62 @@
+import { formatCount, getEventMember, type ExpenseBook, type Payment } from '@golf/core';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { getSettlementTitle } from './balance-chart';
+import { formatMoney } from './format-money';
+
+interface SettleUpSheetProps {
+  book: ExpenseBook;
+  onRecordPayment(payment: Payment, currency: string): void;
+  onClose(): void;
+  /** Buttons under the payments. */
+  children: ReactNode;
+}
+
+export function SettleUpSheet({ book, onRecordPayment, onClose, children }: SettleUpSheetProps): ReactNode {
+  const openSettlements = book.settlements.filter(({ payments }) => payments.length > 0);
+  const renderPayment = (payment: Payment, currency: string): ReactNode => {
+    const parties = `${getEventMember(book, payment.from).name} pays ${getEventMember(book, payment.to).name}`;
+    const amount = formatMoney(payment.amountMinor, currency);
+    return (
+      <Row key={`${payment.from}:${payment.to}`} role="listitem" aria-label={`${parties} ${amount}`}>
+        <Column gap="xxs" isFlexible>
+          <Text>{parties}</Text>
+          <Text variant="title">{amount}</Text>
+        </Column>
+        <Button
+          label="Record"
+          accessibilityLabel={`Record: ${parties} ${amount}`}
+          variant="secondary"
+          onPress={() => onRecordPayment(payment, currency)}
+        />
+      </Row>
+    );
+  };
+  return (
+    <Sheet title="Settle up" onClose={onClose}>
+      {openSettlements.length === 0 && <EmptyState title="All square" message="Nobody owes anything." />}
+      {openSettlements.map((settlement) => (
+        <Section key={settlement.currency} title={`In ${getSettlementTitle(settlement)}`}>
+          <Text variant="caption" color="textMuted">
+            {formatCount(settlement.payments.length, 'payment')}
+            {settlement.isFewest && ', the fewest possible'}
+          </Text>
+          <Column role="list">
+            {settlement.payments.map((payment) => renderPayment(payment, settlement.currency))}
+          </Column>
+        </Section>
+      ))}
+      {book.conversion?.rates.map(({ currency, rate }) => (
+        <Text key={currency} variant="caption" color="textMuted">
+          1 {currency} = {rate} {book.conversion?.targetCurrency}
+        </Text>
+      ))}
+      <Column gap="sm">{children}</Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,137 @@
+import { formatEventPoints, getItem, type Cup, type CupTeam } from '@golf/core';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createThemedStyles, SLANT, SPACING } from '../../ui/theme';
+import { getTeamFill, TeamFill } from './team-fill';
+
+/** Above this many contests the ticks would merge, so the track is drawn plain. */
+const MAX_TICKED_CONTEST_COUNT = 40;
+
+const useStyles = createThemedStyles((colors) => ({
+  team: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  wideTeam: { alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  stretched: { alignItems: 'stretch' },
+  total: { fontSize: 56, lineHeight: 60, flexShrink: 0 },
+  target: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
+  track: { height: 16, backgroundColor: colors.bandRaised, transform: SLANT },
+  bar: { position: 'absolute', top: 0, bottom: 0 },
+  projectedBar: { top: 5, bottom: 5 },
+  ticks: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  tick: { width: 1.5, backgroundColor: colors.band },
+  finishLine: {
+    position: 'absolute',
+    top: -4,
+    bottom: -4,
+    left: '50%',
+    width: 4,
+    marginLeft: -2,
+    backgroundColor: colors.accent,
+  },
+}));
+
+/** Rounding never shows an open cup as 0% or 100%. */
+function formatChance(chance: number): string {
+  if (chance > 0.99) return 'Over 99% to win';
+  return chance > 0 && chance < 0.01 ? 'Under 1% to win' : `${Math.round(chance * 100)}% to win`;
+}
+
+function listForecasts(cup: Cup, { id, chance, projection }: CupTeam): string[] {
+  const isOpen = cup.winnerId === null && cup.remainingContestCount > 0;
+  return [
+    ...(cup.winnerId === id ? ['Winners'] : []),
+    ...(projection ? [`Projected ${formatEventPoints(projection.total)}`] : []),
+    ...(isOpen && chance !== null ? [formatChance(chance)] : []),
+  ];
+}
+
+function TeamScore({ team, edge, isWide }: { team: CupTeam; edge: 'left' | 'right'; isWide: boolean }): ReactNode {
+  const styles = useStyles();
+  const flexDirection = edge === 'left' ? 'row' : 'row-reverse';
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={`${team.name}: ${formatEventPoints(team.total)}`}
+      style={[styles.team, isWide && [styles.wideTeam, { flexDirection }]]}
+    >
+      <TeamFill color={team.color} />
+      <Text variant={isWide ? 'display' : 'figure'} color="onSide" numberOfLines={1} isCentered={!isWide}>
+        {team.name}
+      </Text>
+      <Text variant="display" color="onSide" allowFontScaling={false} numberOfLines={1} isCentered style={styles.total}>
+        {formatEventPoints(team.total)}
+      </Text>
+    </View>
+  );
+}
+
+/** Each team advances from its own end to the finish line. The thin part of a bar is the projection. */
+function RaceTrack({ cup: { teams, contestCount } }: { cup: Cup }): ReactNode {
+  const styles = useStyles();
+  const tickCount = contestCount <= MAX_TICKED_CONTEST_COUNT ? contestCount - 1 : 0;
+  const renderBars = (measure: 'contestsWon' | 'projectedContestsWon'): ReactNode =>
+    teams.map((team, index) => (
+      <View
+        key={team.id}
+        style={[
+          styles.bar,
+          measure === 'projectedContestsWon' && styles.projectedBar,
+          index === 0 ? { left: 0 } : { right: 0 },
+          { width: `${(team[measure] / contestCount) * 100}%`, backgroundColor: getTeamFill(team.color) },
+        ]}
+      />
+    ));
+  return (
+    <View aria-hidden style={styles.track}>
+      {renderBars('projectedContestsWon')}
+      {renderBars('contestsWon')}
+      <View style={[StyleSheet.absoluteFill, styles.ticks]}>
+        {Array.from({ length: tickCount }, (_tick, index) => (
+          <View key={index} style={styles.tick} />
+        ))}
+      </View>
+      <View style={styles.finishLine} />
+    </View>
+  );
+}
+
+/** Draws a cup on a `band` background. `isWide` is the TV board's layout. */
+export function CupRace({ cup, isWide = false }: { cup: Cup; isWide?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="sm">
+      <Row style={styles.stretched}>
+        <TeamScore team={getItem(cup.teams, 0)} edge="left" isWide={isWide} />
+        <View style={styles.target}>
+          {cup.target === null || cup.winnerId !== null ? (
+            <Icon glyph={Trophy} color="accent" size={30} />
+          ) : (
+            <>
+              <Text variant="title" color="accent" allowFontScaling={false}>
+                {formatEventPoints(cup.target)}
+              </Text>
+              <Text variant="label" color="accent" allowFontScaling={false}>
+                To win
+              </Text>
+            </>
+          )}
+        </View>
+        <TeamScore team={getItem(cup.teams, 1)} edge="right" isWide={isWide} />
+      </Row>
+      {cup.contestCount > 0 && cup.unplannedRoundCount === 0 && <RaceTrack cup={cup} />}
+      <Row style={styles.stretched}>
+        {cup.teams.map((team, index) => (
+          <Column key={team.id} isFlexible>
+            <Text variant="figure" color="onBandMuted" style={{ textAlign: index === 0 ? 'left' : 'right' }}>
+              {listForecasts(cup, team).join(isWide ? '  ·  ' : '\n')}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}

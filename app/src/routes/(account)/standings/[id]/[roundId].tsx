@@ -1,0 +1,1 @@
+export { MemberRoundScreen as default } from '../../../../features/standings/member-round-screen';

@@ -1,0 +1,1 @@
+export { BoardRoundScreen as default } from '../../../features/tv-board/board-round-screen';
