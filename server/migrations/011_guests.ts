@@ -23,13 +23,16 @@ export async function up(db: Knex): Promise<void> {
     );
     create index on guest_rounds (round_id);
 
+    -- A personal link ends with its round's follow code, which is never revived.
     create table guest_links (
       token text primary key,
+      follow_code text not null references follow_codes on delete cascade,
       round_id uuid not null references rounds,
       player_id uuid not null,
       issuer_id uuid not null references users on delete cascade,
       unique (round_id, player_id, issuer_id)
     );
+    create index on guest_links (follow_code);
     create index on guest_links (issuer_id);
 
     create table guest_claim_links (

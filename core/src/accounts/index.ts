@@ -35,6 +35,20 @@ export const profileSchema = z.object({
   handicapIndex: handicapIndexSchema,
 });
 
+export const handicapUpdateSchema = profileSchema.pick({ handicapIndex: true });
+
+const REMINDER_MESSAGE = 'Choose 2 to 365 days, or 0 for no reminders.';
+export const reminderSettingsSchema = z.object({
+  reminderDays: z.int(REMINDER_MESSAGE).refine((days) => days === 0 || (days >= 2 && days <= 365), REMINDER_MESSAGE),
+});
+
+export const accountDeletionSchema = z.object({
+  confirmation: z
+    .string()
+    .trim()
+    .regex(/^delete$/i, 'Type DELETE to confirm.'),
+});
+
 export type CodePurpose = z.infer<typeof codeRequestSchema>['purpose'];
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -46,6 +60,7 @@ export interface User {
   displayName: string;
   handicapIndex: number;
   handicapUpdatedAt: string;
+  /** 0 turns handicap reminders off. */
   reminderDays: number;
   isPro: boolean;
   proExpiresAt: string | null;

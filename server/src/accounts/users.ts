@@ -53,3 +53,12 @@ export async function saveProfile({ db, clock }: Services, userId: string, profi
     throw error;
   }
 }
+
+/** Saving an unchanged `handicapIndex` confirms it, which restarts the reminder period. */
+export async function saveHandicapIndex({ db, clock }: Services, userId: string, handicapIndex: number): Promise<void> {
+  await db('users').where('id', userId).update({ handicap_index: handicapIndex, handicap_updated_at: clock.now() });
+}
+
+export async function saveReminderDays(db: Knex, userId: string, reminderDays: number): Promise<void> {
+  await db('users').where('id', userId).update({ reminder_days: reminderDays });
+}

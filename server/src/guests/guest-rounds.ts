@@ -29,3 +29,12 @@ export async function updateGuestRounds(trx: Knex.Transaction, { roundId, before
     { roundId, guests },
   );
 }
+
+/** Lists newest first. */
+export async function listGuestRoundIds(db: Knex, guestId: string): Promise<string[]> {
+  return db('guest_rounds')
+    .join('rounds', 'rounds.id', 'round_id')
+    .where('guest_id', guestId)
+    .orderByRaw('round_date desc, sequence desc')
+    .pluck('round_id');
+}

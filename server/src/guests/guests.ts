@@ -9,18 +9,15 @@ export interface NewGuest {
 
 export interface Guest {
   id: string;
-  name: string;
   /** Null for a deleted account, and once the host's account is deleted. */
   hostId: string | null;
   /** The account that has claimed the guest's history. */
   claimedBy: string | null;
 }
 
-export const GUEST_COLUMNS = ['id', 'name', 'host_id as hostId', 'claimed_by as claimedBy'];
-
 /** Inside a transaction, the row lock makes a concurrent claim wait until the transaction ends. */
 export function findGuest(db: Knex, guestId: string): Promise<Guest | undefined> {
-  return db('guests').where('id', guestId).forKeyShare().first<Guest | undefined>(GUEST_COLUMNS);
+  return db('guests').where('id', guestId).forKeyShare().first<Guest | undefined>('id', 'host_id as hostId', 'claimed_by as claimedBy');
 }
 
 /**

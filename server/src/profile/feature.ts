@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { exportAccountAndRounds } from './export-data';
 
-export const profileFeature: Feature = {};
+export const profileFeature: Feature = { exportUserData: exportAccountAndRounds };

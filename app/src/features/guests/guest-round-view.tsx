@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { NetworkError } from '../../api/errors';
+import { Button, IconButton } from '../../ui/button';
+import { formatDate } from '../../ui/format-date';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { showError } from '../../ui/toasts';
+import { RoundReport } from '../result/round-report';
+import type { OpenRound } from '../rounds/round-gate';
+import { SyncBadge } from '../rounds/sync-badge';
+import { SyncNotices } from '../rounds/sync-notices';
+import { ScoringView } from '../scoring/scoring-view';
+
+interface GuestMenuProps {
+  guestName: string | undefined;
+  onShowResult(): void;
+  onClaim(): void;
+}
+
+function GuestMenu({ guestName = 'a guest', onShowResult, onClaim }: GuestMenuProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const handleClaim = (): void => {
+    setIsOpen(false);
+    onClaim();
+  };
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="Guest menu" color="onBand" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={`Scoring as ${guestName}`} isFlush onClose={() => setIsOpen(false)}>
+          <ListRow icon={Trophy} title="Matches and points" onPress={onShowResult} />
+          <ListRow
+            icon={UserPlus}
+            title="Keep my results"
+            subtitle="Sign up or sign in to claim them. It’s free."
+            onPress={handleClaim}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function GuestRoundView({ openRound, token }: { openRound: OpenRound; token: string }): ReactNode {
+  const { syncedRound, round, result } = openRound;
+  const [isResultShown, setIsResultShown] = useState(result.status === 'final');
+  const showResult = (): void => setIsResultShown(true);
+
+  // Claiming ends the link, so its queue must be empty first.
+  const openClaimScreen = async (): Promise<void> => {
+    if (syncedRound.pendingOpCount > 0) await syncedRound.restartSync();
+    if (syncedRound.pendingOpCount === 0) router.replace(`/claim/${token}`);
+    else showError(new NetworkError('Your scores haven’t been sent yet. Try again when you have a signal.'));
+  };
+
+  if (!isResultShown) {
+    const guestName = round.players.find((player) => player.id === syncedRound.myPlayerId)?.name;
+    const menu = <GuestMenu guestName={guestName} onShowResult={showResult} onClaim={openClaimScreen} />;
+    return <ScoringView {...openRound} menu={menu} onShowResult={showResult} />;
+  }
+  return (
+    <Screen
+      overline={formatDate(round.date)}
+      title={round.courseName}
+      actions={<SyncBadge syncedRound={syncedRound} />}
+      footer={
+        <Row>
+          <Button label="Edit scores" variant="secondary" isFlexible onPress={() => setIsResultShown(false)} />
+          <Button label="Keep my results" isFlexible onPress={openClaimScreen} />
+        </Row>
+      }
+    >
+      <SyncNotices syncedRound={syncedRound} />
+      <RoundReport round={round} result={result} />
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { ApiError, findUserPlayer, formatCount, type GuestClaimPreview, type RoundPlayer, type User } from '@golf/core';
+import type { Knex } from 'knex';
+import { getUser } from '../accounts/users';
+import { createFriendship } from '../friends/friendships';
+import { createNotification } from '../notifications/create-notification';
+import { markRoundItemsRead } from '../notifications/inbox';
+import { saveRound } from '../rounds/save-round';
+import { lockRound } from '../rounds/storage';
+import type { Services } from '../services';
+import { resolveClaim, type HistoryClaim, type RoundClaim } from './claim-links';
+import { listGuestRoundIds } from './guest-rounds';
+import { createUnknownLinkError } from './personal-links';
+
+export async function previewClaim(services: Services, token: string, userId: string): Promise<GuestClaimPreview> {
+  const claim = await resolveClaim(services.db, token, userId, services.clock.now());
+  if (claim.scope === 'round') return { guestName: claim.guestName, hostName: null, roundCount: 1 };
+  return {
+    guestName: claim.guestName,
+    hostName: (await getUser(services, claim.hostId)).displayName,
+    roundCount: (await listGuestRoundIds(services.db, claim.guestId)).length,
+  };
+}
+
+/** The player keeps the name and handicap index that the round's matches were agreed with. */
+async function assignPlayer(
+  services: Services,
+  trx: Knex.Transaction,
+  roundId: string,
+  userId: string,
+  isClaimedPlayer: (player: RoundPlayer) => boolean,
+): Promise<void> {
+  const previous = await lockRound(trx, roundId);
+  const { round } = previous;
+  const claimedPlayer = round.players.find((player) => player.userId === null && isClaimedPlayer(player));
+  if (!claimedPlayer) throw createUnknownLinkError();
+  if (findUserPlayer(round, userId)) {
+    throw new ApiError(
+      'conflict',
+      `You’re already on the card at ${round.courseName}, next to ${claimedPlayer.name}. This link is for them to open.`,
+    );
+  }
+  const players = round.players.map((player) =>
+    player === claimedPlayer ? { ...player, userId, guestId: null } : player,
+  );
+  await saveRound(services, trx, previous, { ...round, players });
+}
+
+async function claimRound(services: Services, trx: Knex.Transaction, claim: RoundClaim, user: User): Promise<string[]> {
+  await assignPlayer(services, trx, claim.roundId, user.id, (player) => player.id === claim.playerId);
+  return [claim.roundId];
+}
+
+async function claimHistory(
+  services: Services,
+  trx: Knex.Transaction,
+  { guestId, guestName, hostId }: HistoryClaim,
+  user: User,
+): Promise<string[]> {
+  const unclaimedGuest = await trx('guests').where({ id: guestId, claimed_by: null }).forUpdate().first('id');
+  if (!unclaimedGuest) throw createUnknownLinkError();
+  await trx('guests').where('id', guestId).update({ claimed_by: user.id });
+  for (const feature of services.features) await feature.onGuestClaim?.(services, trx, guestId, user.id);
+
+  const roundIds = await listGuestRoundIds(trx, guestId);
+  for (const roundId of roundIds)
+    await assignPlayer(services, trx, roundId, user.id, (player) => player.guestId === guestId);
+  if (hostId === user.id) return roundIds;
+
+  await createFriendship(trx, user.id, hostId, services.clock.now());
+  await createNotification(services, trx, {
+    userId: hostId,
+    key: `guestClaimed:${guestId}`,
+    title: `${guestName} has joined`,
+    body: `@${user.username} claimed ${formatCount(roundIds.length, 'round')} and is now your friend.`,
+    path: `/friend/${user.id}`,
+    namedUserId: user.id,
+  });
+  return roundIds;
+}
+
+/** Moves all that `token` claims to the account, or nothing. Returns the claimed rounds' ids, newest first. */
+export function claimGuest(services: Services, token: string, userId: string): Promise<string[]> {
+  return services.db.transaction(async (trx) => {
+    const claim = await resolveClaim(trx, token, userId, services.clock.now());
+    const user = await getUser(services, userId, trx);
+    if (user.username === null) throw new ApiError('forbidden', 'Finish your profile before you claim a round.');
+    const roundIds =
+      claim.scope === 'history'
+        ? await claimHistory(services, trx, claim, user)
+        : await claimRound(services, trx, claim, user);
+    // Results from before the claim are not news.
+    await markRoundItemsRead(trx, userId, roundIds);
+    return roundIds;
+  });
+}
