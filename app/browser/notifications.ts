@@ -28,7 +28,8 @@ export const notifications: NotificationService = {
   scheduleReminders: null,
   subscribeToTaps(listener) {
     // Sent by public/notification-clicks.js.
-    const handleMessage = ({ data }: MessageEvent<{ notificationPath: string }>): void => listener(data.notificationPath);
+    const handleMessage = ({ data }: MessageEvent<{ notificationPath: string }>): void =>
+      listener(data.notificationPath);
     navigator.serviceWorker.addEventListener('message', handleMessage);
     return () => navigator.serviceWorker.removeEventListener('message', handleMessage);
   },

@@ -32,7 +32,10 @@ test('a score from a link is stored as entered by the guest', async () => {
 });
 
 test('a link cannot change the set-up or end the round', async () => {
-  const { body } = await sendGuestOps(server, token, [createRemovalOp(2), createOp({ type: 'finish', ending: 'void' })]);
+  const { body } = await sendGuestOps(server, token, [
+    createRemovalOp(2),
+    createOp({ type: 'finish', ending: 'void' }),
+  ]);
   expect(body.outcomes.map((outcome) => outcome.status)).toEqual(['refused', 'refused']);
 });
 

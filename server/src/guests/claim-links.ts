@@ -1,4 +1,4 @@
-import { ApiError, getItem, getPlayer, type GuestLinkTarget } from '@golf/core';
+import { getItem, getPlayer, type GuestLinkTarget } from '@golf/core';
 import { addHours } from 'date-fns/addHours';
 import type { Knex } from 'knex';
 import { hasBlock } from '../friends/blocks';
@@ -44,7 +44,12 @@ export async function issueClaimLink({ db, clock }: Services, hostId: string, gu
   return getItem(links, 0).token;
 }
 
-async function findClaim(db: Knex, token: string, userId: string, now: Date): Promise<HistoryClaim | RoundClaim | null> {
+async function findClaim(
+  db: Knex,
+  token: string,
+  userId: string,
+  now: Date,
+): Promise<HistoryClaim | RoundClaim | null> {
   const claimLink = await db('guest_claim_links')
     .join('guests', 'id', 'guest_id')
     .where({ token })

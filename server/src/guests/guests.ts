@@ -17,7 +17,10 @@ export interface Guest {
 
 /** Inside a transaction, the row lock makes a concurrent claim wait until the transaction ends. */
 export function findGuest(db: Knex, guestId: string): Promise<Guest | undefined> {
-  return db('guests').where('id', guestId).forKeyShare().first<Guest | undefined>('id', 'host_id as hostId', 'claimed_by as claimedBy');
+  return db('guests')
+    .where('id', guestId)
+    .forKeyShare()
+    .first<Guest | undefined>('id', 'host_id as hostId', 'claimed_by as claimedBy');
 }
 
 /**
@@ -42,4 +45,12 @@ export async function registerGuest(
 /** Registers the guest that replaces a deleted account. It takes over the account's id, and has no host who could hand it on. */
 export async function registerAnonymousGuest(trx: Knex, userId: string): Promise<void> {
   await trx('guests').insert({ id: userId, name: ANONYMOUS_PLAYER_NAME, handicap_index: 0 });
+}
+
+/** Erases the names of the host's guests who are in no round. Their ids stay reserved. */
+export async function eraseUnusedGuests(trx: Knex, hostId: string): Promise<void> {
+  await trx('guests')
+    .where('host_id', hostId)
+    .whereRaw('not exists (select from guest_rounds where guest_id = guests.id)')
+    .update({ name: ANONYMOUS_PLAYER_NAME, handicap_index: 0 });
 }

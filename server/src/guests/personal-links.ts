@@ -17,7 +17,10 @@ interface PersonalLinkRow extends GuestLinkTarget {
 }
 
 export function createUnknownLinkError(): ApiError {
-  return new ApiError('notFound', 'This link has expired or has been claimed. Ask a player in the round for a new one.');
+  return new ApiError(
+    'notFound',
+    'This link has expired or has been claimed. Ask a player in the round for a new one.',
+  );
 }
 
 function listGuestPlayers(round: Round | undefined): RoundPlayer[] {
@@ -56,9 +59,12 @@ export async function resolvePersonalLink(
   const link = await db('guest_links')
     .join('follow_codes', 'code', 'follow_code')
     .where({ token })
-    .first<
-      PersonalLinkRow | undefined
-    >('round_id as roundId', 'player_id as playerId', 'issuer_id as issuerId', 'expires_at as expiresAt');
+    .first<PersonalLinkRow | undefined>(
+      'round_id as roundId',
+      'player_id as playerId',
+      'issuer_id as issuerId',
+      'expires_at as expiresAt',
+    );
   if (!link || !isFollowCodeValid(link, now)) throw createUnknownLinkError();
 
   const { round } = await getStoredRound(db, link.roundId);

@@ -1,6 +1,6 @@
 import { ANONYMOUS_PLAYER_NAME, type Round } from '@golf/core';
 import { revokeSessions } from '../accounts/sessions';
-import { registerAnonymousGuest } from '../guests/guests';
+import { eraseUnusedGuests, registerAnonymousGuest } from '../guests/guests';
 import { listMemberIds } from '../rounds/members';
 import { deleteRound, saveRound } from '../rounds/save-round';
 import { lockRound } from '../rounds/storage';
@@ -25,7 +25,10 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
     await registerAnonymousGuest(trx, userId);
     for (const feature of services.features) await feature.onAccountDeletion?.(services, trx, userId);
 
-    const roundIds: string[] = await trx('round_members').where('user_id', userId).orderBy('round_id').pluck('round_id');
+    const roundIds: string[] = await trx('round_members')
+      .where('user_id', userId)
+      .orderBy('round_id')
+      .pluck('round_id');
     for (const roundId of roundIds) {
       const previous = await lockRound(trx, roundId);
       const round = anonymizeRound(previous.round, userId);
@@ -33,6 +36,7 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
       else await saveRound(services, trx, previous, round);
     }
 
+    await eraseUnusedGuests(trx, userId);
     await revokeSessions(trx, userId);
     await trx('users').where('id', userId).delete();
   });

@@ -6,4 +6,3 @@ export function describePerson(person: Person): string {
   if (person.type === 'account' && person.relationship === 'requestSent') return `${identity} · Request sent`;
   return person.handicapIndex === null ? identity : `${identity} · Index ${formatHandicapIndex(person.handicapIndex)}`;
 }
-

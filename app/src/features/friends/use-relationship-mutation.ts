@@ -22,7 +22,7 @@ function sendAction(api: ApiClient, accountId: string, action: RelationshipActio
 }
 
 /** Changes the user's relationship with `accountId`. It stays pending until the visible lists show the change. */
-export function useRelationshipMutation(accountId: string): UseMutationResult<unknown, Error, RelationshipAction> {
+export function useRelationshipMutation(accountId: string): UseMutationResult<unknown, unknown, RelationshipAction> {
   const { api, queryClient } = useAccount();
   const { permission, requestPermission } = useNotificationPermission();
   return useMutation({

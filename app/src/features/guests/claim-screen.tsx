@@ -42,7 +42,11 @@ function ClaimSummary({ preview: { guestName, hostName, roundCount } }: { previe
           <Icon glyph={ArrowDown} color="textMuted" />
         </View>
         <Panel>
-          <ListRow leading={<Avatar name={displayName} color="sideA" />} title={displayName} subtitle={`@${username}`} />
+          <ListRow
+            leading={<Avatar name={displayName} color="sideA" />}
+            title={displayName}
+            subtitle={`@${username}`}
+          />
         </Panel>
       </Column>
       <Text color="textMuted">

@@ -38,7 +38,9 @@ const GuestRound = observer(function GuestRound({
   const { syncedRound, error, retry } = useGuestRound(database, token);
   if (error instanceof ApiError && error.code === 'notFound') return <EndedLinkScreen message={error.message} />;
   if (!syncedRound)
-    return <Screen title="Golf Match">{error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}</Screen>;
+    return (
+      <Screen title="Golf Match">{error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}</Screen>
+    );
 
   const { refusal, pendingOpCount } = syncedRound;
   return (

@@ -25,7 +25,9 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
     <Sheet
       title="Delete your account?"
       onClose={onClose}
-      footer={<Button label="Delete my account" variant="danger" isBusy={form.isSubmitting} onPress={form.submitForm} />}
+      footer={
+        <Button label="Delete my account" variant="danger" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      }
     >
       <Text>
         Your profile, your friends and the rounds that only you can see are erased for good. In other players’ results

@@ -59,7 +59,12 @@ export function HandicapCard(): ReactNode {
           isBusy={confirmMutation.isPending}
           onPress={confirmIndex}
         />
-        <Button label="Update" accessibilityLabel="Update handicap index" isFlexible onPress={() => setIsEditing(true)} />
+        <Button
+          label="Update"
+          accessibilityLabel="Update handicap index"
+          isFlexible
+          onPress={() => setIsEditing(true)}
+        />
       </Row>
       {isEditing && <HandicapSheet onClose={() => setIsEditing(false)} />}
     </Panel>

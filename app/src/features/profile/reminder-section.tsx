@@ -25,7 +25,9 @@ function describeNextReminder(user: User): string {
 export function ReminderSection(): ReactNode {
   const { api } = useAccount();
   const user = useUser();
-  const mutation = useUserMutation((reminderDays: number) => readJson(api.me.reminders.$put({ json: { reminderDays } })));
+  const mutation = useUserMutation((reminderDays: number) =>
+    readJson(api.me.reminders.$put({ json: { reminderDays } })),
+  );
   return (
     <Section title="Handicap reminders">
       <Panel isPadded>

@@ -4,7 +4,9 @@ import { useSessionStore } from '../../account/context';
 import { showError } from '../../ui/toasts';
 
 /** A mutation whose reply replaces the cached user. Mutations run in order, so that the last choice wins. */
-export function useUserMutation<Value>(saveValue: (value: Value) => Promise<User>): UseMutationResult<User, Error, Value> {
+export function useUserMutation<Value>(
+  saveValue: (value: Value) => Promise<User>,
+): UseMutationResult<User, unknown, Value> {
   const sessionStore = useSessionStore();
   return useMutation({
     scope: { id: 'user' },
