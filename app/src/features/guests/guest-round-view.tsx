@@ -10,6 +10,7 @@ import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
+import { EmptyState } from '../../ui/states';
 import { showError } from '../../ui/toasts';
 import { RoundReport } from '../result/round-report';
 import type { OpenRound } from '../rounds/round-gate';
@@ -59,6 +60,13 @@ export function GuestRoundView({ openRound, token }: { openRound: OpenRound; tok
     else showError(new NetworkError('Your scores haven’t been sent yet. Try again when you have a signal.'));
   };
 
+  if (result.status === 'setup') {
+    return (
+      <Screen overline={formatDate(round.date)} title={round.courseName}>
+        <EmptyState title="Not started yet" message="Keep this page open. The card appears when the round starts." />
+      </Screen>
+    );
+  }
   if (!isResultShown) {
     const guestName = round.players.find((player) => player.id === syncedRound.myPlayerId)?.name;
     const menu = <GuestMenu guestName={guestName} onShowResult={showResult} onClaim={openClaimScreen} />;
