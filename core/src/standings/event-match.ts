@@ -25,7 +25,7 @@ export interface EventMatch {
   isVoid: boolean;
   /** Empty unless the match has exactly two sides. */
   sides: EventMatchSide[];
-  /** "2 UP", "4&3" or "+12". Null when level, conceded or without two sides. */
+  /** "2 UP", "4&3" or "by 12". Null when level, conceded or without two sides. */
   margin: string | null;
   holesPlayed: number;
   /** The most holes by which the leading side was once down. */
@@ -39,7 +39,7 @@ function getMatchState(result: MatchResult): PlayState {
 
 function formatMargin(round: PublicRound, result: MatchResult): string | null {
   if (result.leaderIds.length === 0) return null;
-  if (result.kind === 'vegas') return `+${Math.abs(result.margin)}`;
+  if (result.kind === 'vegas') return `by ${Math.abs(result.margin)}`;
   if (result.kind !== 'matchPlay') return null;
   const bet = getOverallBet(result.bets);
   const isConceded = !bet.isDecided && round.concessions.some(({ matchId }) => matchId === result.matchId);

@@ -72,7 +72,7 @@ function describeLeadChanges(checkpoints: readonly Checkpoint[]): string[] {
   if (!firstLead || checkpoints.length < 2) return [];
   const lastChange = changes[changes.length - 1];
   if (!lastChange && soleLeads.length === checkpoints.length)
-    return [`${firstLead.leader.name} led at the end of every round played.`];
+    return [`${firstLead.leader.name} led at the end of every completed round.`];
 
   const opening = `${firstLead.leader.name} led after ${nameRound(firstLead.round)}, at ${firstLead.round.courseName}.`;
   if (!lastChange) return [opening];
@@ -90,12 +90,13 @@ function describeEventComeback({ rows }: StoryFacts, checkpoints: readonly Check
   return [`${getItem(rows, 0).name} came from ${describeEventPoints(maxDeficit)} behind after ${nameRound(round)}.`];
 }
 
-function describeMatchResult({ sides, margin, title }: EventMatch): string {
-  if (sides.length === 0) return `the ${title} game`;
-  const winner = sides.find((side) => side.isLeading);
+function describeMatchResult({ sides, margin, title }: EventMatch, cupWinnerId: string): string {
+  if (sides.length === 0) return `by the ${title} game`;
+  // One bet of a Nassau can decide the cup although its side loses the match.
+  const winner = sides.find((side) => side.isLeading && side.teamId === cupWinnerId);
   const loser = sides.find((side) => !side.isLeading);
-  if (!winner || !loser) return `the match between ${sides.map((side) => side.name).join(' and ')}`;
-  return `the match in which ${winner.name} beat ${loser.name}${margin === null ? '' : ` (${margin})`}`;
+  if (!winner || !loser) return `by the match between ${sides.map((side) => side.name).join(' and ')}`;
+  return `when ${winner.name} beat ${loser.name}${margin === null ? '' : ` ${margin}`}`;
 }
 
 /** The deciding match is the first after which the winner's lead exceeded the contests left. */
@@ -108,7 +109,7 @@ function describeDecidingMatch({ rounds, cup }: StoryFacts): string[] {
     lead += sumNumbers(contests.map((contest) => contest.outcome));
     remainingCount -= contests.length;
     if (Math.abs(lead) > remainingCount)
-      return [`The cup was decided in ${nameRound(round)}, by ${describeMatchResult(match)}.`];
+      return [`The cup was decided in ${nameRound(round)}, ${describeMatchResult(match, cup.winnerId)}.`];
   }
   return [];
 }
