@@ -24,13 +24,35 @@ export async function pickFormat(page, formatName) {
   await tapButton(page.getByRole('dialog'), new RegExp(`^${formatName}`));
 }
 
+export async function saveMatch(page) {
+  await tapButton(page, 'Save match');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Goes from step 4 to the scoring screen. */
+export async function startRound(page) {
+  await tapButton(page, 'Next: review');
+  await tapButton(page, 'Start round');
+}
+
+export function selectChoice(page, groupName, choiceName) {
+  return page
+    .getByRole('radiogroup', { name: groupName, exact: true })
+    .getByRole('radio', { name: choiceName, exact: true })
+    .click();
+}
+
+export async function selectMenuItem(page, title) {
+  await tapButton(page, 'Round menu');
+  await tapButton(page.getByRole('dialog'), new RegExp(`^${title}`));
+}
+
 /** Goes from step 3 to the scoring screen, with a singles match between the first two players. */
 export async function startSinglesMatch(page) {
   await tapButton(page, 'Next: matches');
   await pickFormat(page, 'Singles');
-  await tapButton(page, 'Save match');
-  await tapButton(page, 'Next: review');
-  await tapButton(page, 'Start round');
+  await saveMatch(page);
+  await startRound(page);
 }
 
 export async function enterScore(page, ballName, hole, gross) {
@@ -49,6 +71,14 @@ export async function enterHole(page, hole, grossByBallName) {
 
 export function getMatchStatus(page) {
   return page.getByTestId('match-status').filter({ visible: true }).first();
+}
+
+/** `pointsByName` holds signed texts, such as "+2" and "−1.5". */
+export async function expectPoints(page, pointsByName) {
+  for (const [name, points] of Object.entries(pointsByName)) {
+    const row = page.getByTestId('points-table').getByRole('button', { name: new RegExp(`^${name} `) });
+    await expect(row.getByText(points, { exact: true })).toBeVisible();
+  }
 }
 
 export function getSyncBadge(page) {

@@ -1,6 +1,6 @@
 import { getItem } from '../collections';
 import { formatWinners, joinNames } from '../format-text';
-import type { MatchPlayMatch } from '../rounds/match';
+import type { MatchPlayMatch, Side } from '../rounds/match';
 import { getPlayerNames, type PublicRound } from '../rounds/round';
 import { formatBetMargin, getOverallBet, listBets } from './bets';
 import { NO_RESULT, NOT_STARTED } from './ranking';
@@ -11,6 +11,12 @@ import { settleSides } from './settlement';
 /** Returns the first side's players for a positive `lead`, the second side's for a negative one. */
 export function getLeadingSide(sides: readonly string[][], lead: number): string[] {
   return lead === 0 ? [] : getItem(sides, lead > 0 ? 0 : 1);
+}
+
+/** Returns "A" for a positive `lead`, "B" for a negative one, and null when level. */
+export function getSideOfLead(lead: number): Side | null {
+  if (lead === 0) return null;
+  return lead > 0 ? 'A' : 'B';
 }
 
 /** Formats a bet as "A 2 UP thru 7", "All square thru 7", "A wins 4&3" or "Halved". */
@@ -60,6 +66,7 @@ export function scoreMatchPlay(round: PublicRound, match: MatchPlayMatch, balls:
   return {
     kind: 'matchPlay',
     matchId: match.id,
+    match,
     balls,
     holesCounted,
     isFinal: isStopped || bets.every((bet) => bet.isDecided),

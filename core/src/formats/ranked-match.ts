@@ -85,6 +85,7 @@ export function scoreRankedMatch(
   return {
     kind: 'ranked',
     matchId: match.id,
+    match,
     balls,
     holesCounted,
     isFinal,

@@ -1,4 +1,4 @@
-import type { Segment } from '../rounds/match';
+import type { IndividualMatch, Match, MatchPlayMatch, Segment, VegasMatch, WolfMatch } from '../rounds/match';
 import type { ScoredBall } from './scored-ball';
 
 /** Points by player id. They sum to zero. */
@@ -39,6 +39,7 @@ export interface Bet {
 
 export interface MatchPlayResult extends BaseResult {
   kind: 'matchPlay';
+  match: MatchPlayMatch;
   /** The overall bet's status on the course, which ignores concessions and early endings. */
   status: string;
   /** For each counted hole: 1 when the first side won it, −1 for the second side, 0 for a half. */
@@ -64,6 +65,7 @@ export interface SkinsHole {
 
 export interface SkinsResult extends BaseResult {
   kind: 'skins';
+  match: IndividualMatch;
   holes: SkinsHole[];
   /** Skins left over after the last counted hole. */
   carriedSkinCount: number;
@@ -81,6 +83,7 @@ export interface WolfHole {
 
 export interface WolfResult extends BaseResult {
   kind: 'wolf';
+  match: WolfMatch;
   holes: WolfHole[];
   /** The wolf of each hole in playing order; null while it depends on holes not yet counted. */
   wolfIds: (string | null)[];
@@ -96,6 +99,7 @@ export interface VegasNumber {
 
 export interface VegasResult extends BaseResult {
   kind: 'vegas';
+  match: VegasMatch;
   /** Both sides' numbers on each counted hole. */
   holes: [VegasNumber, VegasNumber][];
   /** Positive when the first side is ahead. */
@@ -113,6 +117,7 @@ export interface RankedStanding extends Standing {
 /** Stableford, stroke play, and scrambles or shambles of more than two teams. */
 export interface RankedResult extends BaseResult {
   kind: 'ranked';
+  match: Match;
   standings: RankedStanding[];
 }
 

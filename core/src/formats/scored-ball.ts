@@ -69,10 +69,21 @@ export function countEnteredHoles(balls: readonly ScoredBall[], holeCount: numbe
   return enteredCount;
 }
 
+/** False for a withdrawn ball without an entry on the hole. */
+export function isPlayingHole(ball: ScoredBall, holeIndex: number): boolean {
+  return !ball.isWithdrawn || ball.grossScores[holeIndex] !== null;
+}
+
 export function getBestNetScore(balls: readonly ScoredBall[], holeIndex: number): number {
   let bestNetScore = OUT_OF_HOLE;
   for (const ball of balls) bestNetScore = Math.min(bestNetScore, ball.netScores[holeIndex] ?? OUT_OF_HOLE);
   return bestNetScore;
+}
+
+/** Lists the balls that share the best net score. Balls that picked up tie when no ball holed out. */
+export function listLowestBalls(balls: readonly ScoredBall[], holeIndex: number): ScoredBall[] {
+  const bestNetScore = getBestNetScore(balls, holeIndex);
+  return balls.filter((ball) => ball.netScores[holeIndex] === bestNetScore && ball.grossScores[holeIndex] !== null);
 }
 
 export function getSideBalls(balls: readonly ScoredBall[], sidePlayerIds: readonly string[]): ScoredBall[] {

@@ -4,13 +4,13 @@ import type { IndividualMatch } from '../rounds/match';
 import type { PublicRound } from '../rounds/round';
 import { formatRankingHeadline, getLeaderIds, NO_RESULT, NOT_STARTED, rankBallTotals } from './ranking';
 import type { SkinsHole, SkinsResult } from './result';
-import { countEnteredHoles, getBestNetScore, type ScoredBall } from './scored-ball';
+import { countEnteredHoles, listLowestBalls, OUT_OF_HOLE, type ScoredBall } from './scored-ball';
 import { settlePairwise } from './settlement';
 
-/** Excludes withdrawn players who have no entry on the hole. */
-function listLowestBalls(balls: readonly ScoredBall[], holeIndex: number): ScoredBall[] {
-  const bestNetScore = getBestNetScore(balls, holeIndex);
-  return balls.filter((ball) => ball.netScores[holeIndex] === bestNetScore && ball.grossScores[holeIndex] !== null);
+function findSkinWinnerId(balls: readonly ScoredBall[], holeIndex: number): string | null {
+  const lowestBalls = listLowestBalls(balls, holeIndex);
+  const lowestBall = getItem(lowestBalls, 0);
+  return lowestBalls.length === 1 && lowestBall.netScores[holeIndex] !== OUT_OF_HOLE ? lowestBall.id : null;
 }
 
 export function scoreSkins(round: PublicRound, match: IndividualMatch, balls: ScoredBall[]): SkinsResult {
@@ -18,8 +18,7 @@ export function scoreSkins(round: PublicRound, match: IndividualMatch, balls: Sc
   const holes: SkinsHole[] = [];
   let carriedSkinCount = 0;
   for (let holeIndex = 0; holeIndex < holesCounted; holeIndex++) {
-    const lowestBalls = listLowestBalls(balls, holeIndex);
-    const winnerId = lowestBalls.length === 1 ? getItem(lowestBalls, 0).id : null;
+    const winnerId = findSkinWinnerId(balls, holeIndex);
     holes.push({ winnerId, skinCount: carriedSkinCount + 1 });
     carriedSkinCount = winnerId === null ? carriedSkinCount + 1 : 0;
   }
@@ -45,6 +44,7 @@ export function scoreSkins(round: PublicRound, match: IndividualMatch, balls: Sc
   return {
     kind: 'skins',
     matchId: match.id,
+    match,
     balls,
     holesCounted,
     isFinal,

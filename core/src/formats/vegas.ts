@@ -68,6 +68,7 @@ export function scoreVegas(round: PublicRound, match: VegasMatch, balls: ScoredB
   return {
     kind: 'vegas',
     matchId: match.id,
+    match,
     balls,
     holesCounted,
     isFinal,

@@ -4,17 +4,19 @@ import type { WolfMatch } from '../rounds/match';
 import type { PublicRound, WolfPick } from '../rounds/round';
 import { formatRankingHeadline, getLeaderIds, NO_RESULT, NOT_STARTED, rankBallTotals } from './ranking';
 import type { WolfHole, WolfResult } from './result';
-import { countEnteredHoles, getBestNetScore, type ScoredBall } from './scored-ball';
+import { countEnteredHoles, getBestNetScore, isPlayingHole, type ScoredBall } from './scored-ball';
 import { settlePairwise } from './settlement';
 
-const LONE_WOLF_POINTS = 2;
+export const LONE_WOLF_POINTS = 2;
 
 function scoreWolfHole(balls: readonly ScoredBall[], holeIndex: number, { wolfId, partnerId }: WolfPick): WolfHole {
   const wolfSide = balls.filter((ball) => ball.id === wolfId || ball.id === partnerId);
   const opponents = balls.filter((ball) => !wolfSide.includes(ball));
   const wolfMargin = getBestNetScore(opponents, holeIndex) - getBestNetScore(wolfSide, holeIndex);
   if (wolfMargin === 0) return { wolfId, partnerId, winnerIds: [], pointsPerWinner: 0 };
-  const winnerIds = (wolfMargin > 0 ? wolfSide : opponents).map((ball) => ball.id);
+  const winnerIds = (wolfMargin > 0 ? wolfSide : opponents)
+    .filter((ball) => isPlayingHole(ball, holeIndex))
+    .map((ball) => ball.id);
   return { wolfId, partnerId, winnerIds, pointsPerWinner: wolfMargin > 0 && partnerId === null ? LONE_WOLF_POINTS : 1 };
 }
 
@@ -24,19 +26,23 @@ function sumWolfPoints(playerIds: readonly string[], holes: readonly WolfHole[])
   );
 }
 
-/** A tie for last place goes to the player earliest in the tee order. */
+/** A withdrawn player's turn passes to the next in the tee order. A tie for last place goes to the earliest in it. */
 function findWolfId(
   match: WolfMatch,
+  balls: readonly ScoredBall[],
   holeIndex: number,
   holeCount: number,
   countedHoles: readonly WolfHole[],
 ): string | null {
-  const { playerIds } = match;
-  const isLeftoverHole = holeIndex >= holeCount - (holeCount % playerIds.length);
-  if (!match.isLastPlaceWolf || !isLeftoverHole) return getItem(playerIds, holeIndex % playerIds.length);
+  const isLastPlaceHole = match.isLastPlaceWolf && holeIndex >= holeCount - (holeCount % balls.length);
+  const firstIndex = isLastPlaceHole ? 0 : holeIndex % balls.length;
+  const candidateIds = [...balls.slice(firstIndex), ...balls.slice(0, firstIndex)]
+    .filter((ball) => isPlayingHole(ball, holeIndex))
+    .map((ball) => ball.id);
+  if (!isLastPlaceHole) return candidateIds[0] ?? null;
   if (countedHoles.length < holeIndex) return null;
-  const totals = sumWolfPoints(playerIds, countedHoles);
-  return getItem(playerIds, totals.indexOf(Math.min(...totals)));
+  const totals = sumWolfPoints(candidateIds, countedHoles);
+  return candidateIds[totals.indexOf(Math.min(...totals))] ?? null;
 }
 
 /** Ignores a stored pick that a correction or a line-up change has invalidated. */
@@ -61,7 +67,7 @@ export function scoreWolf(round: PublicRound, match: WolfMatch, balls: ScoredBal
   const holes: WolfHole[] = [];
   const wolfIds: (string | null)[] = [];
   for (let holeIndex = 0; holeIndex < holeCount; holeIndex++) {
-    const wolfId = findWolfId(match, holeIndex, holeCount, holes);
+    const wolfId = findWolfId(match, balls, holeIndex, holeCount, holes);
     wolfIds.push(wolfId);
     if (holeIndex >= enteredCount || holes.length < holeIndex) continue;
     const pick = findWolfPick(round, match, getItem(round.holes, holeIndex), wolfId);
@@ -77,6 +83,7 @@ export function scoreWolf(round: PublicRound, match: WolfMatch, balls: ScoredBal
   return {
     kind: 'wolf',
     matchId: match.id,
+    match,
     balls,
     holesCounted: holes.length,
     isFinal,

@@ -36,7 +36,8 @@ export const opSchema = z.discriminatedUnion('type', [
     /** The `opId` of the cell as the writer saw it; null when the cell had never been written. */
     seenOpId: idSchema.nullable(),
   }),
-  baseOpSchema.extend({ type: z.literal('pick'), pick: wolfPickSchema }),
+  /** A null `wolfId` clears the hole's pick. */
+  baseOpSchema.extend({ type: z.literal('pick'), pick: wolfPickSchema.extend({ wolfId: idSchema.nullable() }) }),
   baseOpSchema.extend({ type: z.literal('press'), press: pressSchema }),
   baseOpSchema.extend({ type: z.literal('removePress'), press: pressSchema }),
   /** A null `side` withdraws the concession. */

@@ -2,7 +2,7 @@ import { listLegalPresses } from '../formats/presses';
 import { scoreSingleMatch } from '../formats/score-round';
 import { listRoundBalls } from '../rounds/ball';
 import { isRankedMatch } from '../rounds/match';
-import { setCell, type Press, type Round, type WolfPick } from '../rounds/round';
+import { setCell, type Press, type Round } from '../rounds/round';
 import type { OpOfType } from './op';
 import { acceptOp, refuseOp, type OpResult } from './op-result';
 
@@ -27,16 +27,17 @@ export function writeScore(round: Round, op: OpOfType<'score'>, enteredBy: strin
   return acceptOp(setCell(round, op.ballId, op.hole, { gross: op.gross, updatedAt, opId: op.id, enteredBy }));
 }
 
-export function setWolfPick(round: Round, pick: WolfPick): OpResult {
+export function setWolfPick(round: Round, { wolfId, ...pick }: OpOfType<'pick'>['pick']): OpResult {
   const match = round.matches.find(({ id }) => id === pick.matchId);
   if (match?.format !== 'wolf') return refuseOp(MISSING_MATCH_REASON);
   if (!round.holes.includes(pick.hole)) return refuseOp(`Hole ${pick.hole} is not part of this round.`);
-  if (!match.playerIds.includes(pick.wolfId)) return refuseOp('The wolf must be in the match.');
-  if (pick.partnerId !== null && (pick.partnerId === pick.wolfId || !match.playerIds.includes(pick.partnerId))) {
+  const otherPicks = round.wolfPicks.filter(({ matchId, hole }) => matchId !== pick.matchId || hole !== pick.hole);
+  if (wolfId === null) return acceptOp({ ...round, wolfPicks: otherPicks });
+  if (!match.playerIds.includes(wolfId)) return refuseOp('The wolf must be in the match.');
+  if (pick.partnerId !== null && (pick.partnerId === wolfId || !match.playerIds.includes(pick.partnerId))) {
     return refuseOp('The wolf’s partner must be another player in the match.');
   }
-  const otherPicks = round.wolfPicks.filter(({ matchId, hole }) => matchId !== pick.matchId || hole !== pick.hole);
-  return acceptOp({ ...round, wolfPicks: [...otherPicks, pick] });
+  return acceptOp({ ...round, wolfPicks: [...otherPicks, { ...pick, wolfId }] });
 }
 
 function isSamePress(left: Press, right: Press): boolean {

@@ -2,19 +2,21 @@ import type { RoundListItem, RoundSummary } from '@golf/core';
 import { router } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount } from '../../account/context';
 import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState, QueryView } from '../../ui/states';
+import { UpcomingEvents } from '../events/upcoming-events';
+import { InboxButton } from '../notifications/inbox-button';
 import { NewRoundButton } from '../rounds/new-round-button';
 import { RoundCard } from '../rounds/round-card';
 import { SyncNotices } from '../rounds/sync-notices';
 import { useLiveRound } from '../rounds/use-live-round';
 import { useRoundList } from '../rounds/use-round-list';
-import { InboxButton } from '../notifications/inbox-button';
-import { UpcomingEvents } from '../events/upcoming-events';
+import { RecentGroups } from './recent-groups';
+import { useRoundDownload } from './use-round-download';
 
 const MAX_ROUNDS_PER_SECTION = 5;
 
@@ -24,26 +26,12 @@ const ActiveRoundCard = observer(function ActiveRoundCard({ summary }: { summary
   return <RoundCard summary={summary} />;
 });
 
-/** Also downloads the round, so that its card and course are available offline. */
-function ResultCard({ item: { summary, version } }: { item: RoundListItem }): ReactNode {
-  const syncedRound = useAccount().rounds.getRound(summary.id);
-  useEffect(() => {
-    void syncedRound.loading.then(() =>
-      (syncedRound.snapshot?.version ?? 0) < version ? syncedRound.requestSync() : undefined,
-    );
-  }, [syncedRound, version]);
-  return <RoundCard summary={summary} />;
+function ResultCard({ item }: { item: RoundListItem }): ReactNode {
+  useRoundDownload(item);
+  return <RoundCard summary={item.summary} />;
 }
 
 function RoundSections({ items }: { items: RoundListItem[] }): ReactNode {
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        title="Start your first round."
-        message="Pick a course, add who’s playing and choose a game. We’ll do the strokes and the sums."
-      />
-    );
-  }
   const activeItems = items.filter((item) => item.summary.status !== 'final').slice(0, MAX_ROUNDS_PER_SECTION);
   const finalItems = items.filter((item) => item.summary.status === 'final').slice(0, MAX_ROUNDS_PER_SECTION);
   return (
@@ -55,6 +43,14 @@ function RoundSections({ items }: { items: RoundListItem[] }): ReactNode {
           ))}
         </Section>
       )}
+      <UpcomingEvents />
+      {items.length === 0 && (
+        <EmptyState
+          title="Start your first round."
+          message="Pick a course, add who’s playing and choose a game. We’ll do the strokes and the sums."
+        />
+      )}
+      <RecentGroups items={items} />
       {finalItems.length > 0 && (
         <Section title="Latest results">
           {finalItems.map((item) => (
@@ -86,7 +82,6 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
         <SyncNotices key={syncedRound.id} syncedRound={syncedRound} />
       ))}
       <QueryView query={roundList}>{(items) => <RoundSections items={items} />}</QueryView>
-      <UpcomingEvents />
     </Screen>
   );
 });

@@ -43,7 +43,7 @@ function ResultView(openRound: OpenRound): ReactNode {
       }
     >
       <SyncNotices syncedRound={syncedRound} />
-      <RoundReport round={round} result={result}>
+      <RoundReport round={round} result={result} playerId={syncedRound.myPlayerId}>
         <RoundStories round={round} version={syncedRound.snapshot?.version ?? 0} />
         <HeadToHead round={round} />
       </RoundReport>

@@ -1,31 +1,92 @@
-import { getItem, type PublicRound, type RoundResult } from '@golf/core';
-import type { ReactNode } from 'react';
-import { Panel } from '../../ui/layout';
+import { describeRoundWinner, sortResultsForPlayer, type Ending, type PublicRound, type RoundResult } from '@golf/core';
+import Flag from 'lucide-react-native/icons/flag';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '../../ui/banner';
+import { Icon } from '../../ui/icon';
+import { Column, Panel, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
-import { Scorecard } from '../scorecard/scorecard';
-import { MatchBanner } from '../scoring/match-banner';
-import { MatchSwing } from '../win-chance/match-swing';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { RoundScorecard } from '../scorecard/round-scorecard';
+import { MatchRow } from '../scoring/match-banner';
+import { createMatchStatus } from '../scoring/match-status';
+import { MatchDetailsSheet, MatchPanel } from './match-details-sheet';
+import { PointsTable } from './points-table';
+
+const MAX_MATCH_PANELS = 3;
+const ENDING_MESSAGES: Record<Ending, string> = {
+  settle: 'Ended early and settled as it stood.',
+  void: 'Ended early. Whatever was undecided pays nothing.',
+};
 
 interface RoundReportProps {
   round: PublicRound;
   result: RoundResult;
+  /** The player whose matches and group come first. */
+  playerId?: string | null;
   /** Sections that need an account, shown above the scorecard. */
   children?: ReactNode;
 }
 
+function WinnerPanel({ round, result }: RoundReportProps): ReactNode {
+  return (
+    <Panel isPadded style={{ backgroundColor: useColors().bandRaised }}>
+      <Row gap="md">
+        <Column gap="xxs" isFlexible>
+          <Text variant="label" color="accent">
+            Across {result.matches.length} games
+          </Text>
+          <Text variant="display" color="onBand" role="heading" aria-level={2}>
+            {describeRoundWinner(round, result)}
+          </Text>
+        </Column>
+        <Icon glyph={Trophy} color="accent" size={44} />
+      </Row>
+    </Panel>
+  );
+}
+
+function MatchPanels({ round, result, playerId }: RoundReportProps): ReactNode {
+  const [openMatchId, setOpenMatchId] = useState<string | null>(null);
+  const matchResults = sortResultsForPlayer(result.matches, playerId ?? null);
+  const openResult = matchResults.find(({ matchId }) => matchId === openMatchId);
+  if (matchResults.length === 0) return null;
+  return (
+    <Column>
+      {matchResults.slice(0, MAX_MATCH_PANELS).map((matchResult) => (
+        <MatchPanel key={matchResult.matchId} round={round} matchResult={matchResult} onPress={setOpenMatchId} />
+      ))}
+      {matchResults.length > MAX_MATCH_PANELS && (
+        <Panel>
+          {matchResults.slice(MAX_MATCH_PANELS).map((matchResult) => (
+            <MatchRow
+              key={matchResult.matchId}
+              matchId={matchResult.matchId}
+              status={createMatchStatus(round, matchResult)}
+              onPress={setOpenMatchId}
+            />
+          ))}
+        </Panel>
+      )}
+      {openResult && <MatchDetailsSheet round={round} matchResult={openResult} onClose={() => setOpenMatchId(null)} />}
+    </Column>
+  );
+}
+
 /** The read-only view of a round. It needs no account, so that spectators and guests can use it too. */
-export function RoundReport({ round, result, children }: RoundReportProps): ReactNode {
+export function RoundReport({ round, result, playerId = null, children }: RoundReportProps): ReactNode {
+  const hasOverallWinner = result.status === 'final' && result.matches.length > 1;
   return (
     <>
-      {round.matches.map((match, index) => (
-        <Panel key={match.id}>
-          <MatchBanner round={round} match={match} matchResult={getItem(result.matches, index)} />
-          <MatchSwing round={round} match={match} matchResult={getItem(result.matches, index)} />
-        </Panel>
-      ))}
+      {hasOverallWinner && <WinnerPanel round={round} result={result} />}
+      {hasOverallWinner && <PointsTable round={round} result={result} />}
+      <MatchPanels round={round} result={result} playerId={playerId} />
+      <Banner icon={Flag} message={round.ending && ENDING_MESSAGES[round.ending]} />
+      {!hasOverallWinner && <PointsTable round={round} result={result} />}
       {children}
       <Section title="Scorecard">
-        <Scorecard round={round} matchResult={result.matches[0]} />
+        <RoundScorecard round={round} result={result} playerId={playerId} />
       </Section>
     </>
   );

@@ -20,6 +20,8 @@ interface ScorecardProps {
   round: PublicRound;
   /** The match whose stroke dots are shown. */
   matchResult: MatchResult | undefined;
+  /** Defaults to every ball of the round. */
+  balls?: Ball[];
 }
 
 const NINES = [
@@ -166,8 +168,7 @@ function TotalsTable({ round, balls }: { round: PublicRound; balls: Ball[] }): R
 }
 
 /** Each nine is its own table, so that the card fits a phone without sideways scrolling. */
-export function Scorecard({ round, matchResult }: ScorecardProps): ReactNode {
-  const balls = listRoundBalls(round);
+export function Scorecard({ round, matchResult, balls = listRoundBalls(round) }: ScorecardProps): ReactNode {
   if (balls.length === 0) return null;
   return (
     <Column gap="sm" testID="scorecard">

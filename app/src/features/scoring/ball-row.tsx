@@ -1,16 +1,18 @@
 import { createRange, type Gross, type Side } from '@golf/core';
-import { memo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../ui/layout';
+import { memoByValue } from '../../ui/memo-by-value';
 import { SlantedFill } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { getSideFill } from '../rounds/side-colors';
 import { describeHoleStrokes, StrokeDots } from '../scorecard/stroke-dots';
-import { ScoreButton } from './score-button';
+import type { HoleStrokes } from './ball-details';
+import { EntryButton, ScoreButton } from './score-button';
 import { ScoreSheet } from './score-sheet';
 
-/** All props are primitives or stable callbacks, so that a score re-renders only its own row. */
+/** All props are plain values or stable callbacks, so that a score re-renders only its own row. */
 interface BallRowProps {
   ballId: string;
   ballName: string;
@@ -18,32 +20,62 @@ interface BallRowProps {
   hole: number;
   par: number;
   gross: Gross;
-  strokeCount: number;
+  strokes: HoleStrokes[];
   detail: string;
   onScore(ballId: string, hole: number, gross: Gross): void;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    gap: SPACING.xs,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xxs,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.xxs,
+    paddingBottom: SPACING.xs + 1,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
   sideMarker: { width: 6, height: 16, marginLeft: SPACING.xxs },
-  detail: { maxWidth: '50%' },
+  name: { flexShrink: 0, maxWidth: '55%' },
+  detail: { flex: 1, textAlign: 'right' },
+  strokes: { flexShrink: 1 },
+  buttons: { flexGrow: 1, maxHeight: 60, alignItems: 'stretch' },
 }));
 
-export const BallRow = memo(function BallRow({
+const StrokesLabel = memoByValue(function StrokesLabel({
+  ballName,
+  matchLabel,
+  strokeCount,
+}: HoleStrokes & { ballName: string }): ReactNode {
+  const label = `${ballName} ${describeHoleStrokes(strokeCount)}`;
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={matchLabel ? `${label}, ${matchLabel}` : label}
+      style={useStyles().strokes}
+    >
+      <StrokeDots strokeCount={strokeCount} size={9} />
+      {matchLabel !== null && (
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {matchLabel}
+        </Text>
+      )}
+    </Row>
+  );
+});
+
+export const BallRow = memoByValue(function BallRow({
   ballId,
   ballName,
   side,
   hole,
   par,
   gross,
-  strokeCount,
+  strokes,
   detail,
   onScore,
 }: BallRowProps): ReactNode {
@@ -52,40 +84,37 @@ export const BallRow = memo(function BallRow({
   const [sheetCell, setSheetCell] = useState<Pick<BallRowProps, 'hole' | 'par' | 'gross'> | null>(null);
   const quickScores = createRange(par - 1, par + 3);
   const isOtherEntry = gross !== null && !quickScores.some((score) => score === gross);
+  const enterScore = useCallback((score: number) => onScore(ballId, hole, score), [ballId, hole, onScore]);
   return (
     <View style={styles.row}>
       <Row>
-        <Row isFlexible>
-          {side && (
-            <View style={styles.sideMarker}>
-              <SlantedFill color={getSideFill(side)} />
-            </View>
-          )}
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {ballName}
-          </Text>
-          {strokeCount !== 0 && (
-            <View accessible role="img" aria-label={`${ballName} ${describeHoleStrokes(strokeCount)}`}>
-              <StrokeDots strokeCount={strokeCount} size={9} />
-            </View>
-          )}
-        </Row>
+        {side && (
+          <View style={styles.sideMarker}>
+            <SlantedFill color={getSideFill(side)} />
+          </View>
+        )}
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          {ballName}
+        </Text>
+        {strokes.map((entry, index) => (
+          <StrokesLabel key={index} ballName={ballName} {...entry} />
+        ))}
         <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
           {detail}
         </Text>
       </Row>
-      <Row gap="xs" role="radiogroup" aria-label={`${ballName} on hole ${hole}`}>
+      <Row gap="xs" role="radiogroup" aria-label={`${ballName} on hole ${hole}`} style={styles.buttons}>
         {quickScores.map((score, index) => (
           <ScoreButton
             key={index}
-            text={String(score)}
+            score={score}
             label={`${ballName}: ${score} on hole ${hole}`}
-            isPar={score === par}
+            isOutlined={score === par}
             isSelected={score === gross}
-            onPress={() => onScore(ballId, hole, score)}
+            onSelect={enterScore}
           />
         ))}
-        <ScoreButton
+        <EntryButton
           text={isOtherEntry ? String(gross) : '···'}
           label={`${ballName}: other score on hole ${hole}`}
           isSelected={isOtherEntry}

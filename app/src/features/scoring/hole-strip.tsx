@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { getSideOfLead } from '@golf/core';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { memoByValue } from '../../ui/memo-by-value';
 import { SlantedFill } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { createThemedStyles, SPACING, type ColorName } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
+import { getSideFill } from '../rounds/side-colors';
 
 interface HoleStripProps {
   /** Hole numbers in playing order. */
@@ -11,29 +14,32 @@ interface HoleStripProps {
   outcomes: number[];
 }
 
-const OFFSET = 4;
+const OFFSET = 3;
 
-const useStyles = createThemedStyles((colors) => ({
-  strip: {
-    flexDirection: 'row',
-    gap: SPACING.xxs,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    backgroundColor: colors.band,
-  },
-  cell: { flex: 1, height: 20, alignItems: 'center', justifyContent: 'center' },
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: SPACING.xxs, paddingVertical: OFFSET },
+  cell: { flex: 1, height: 18, alignItems: 'center', justifyContent: 'center' },
   number: { fontSize: 12, letterSpacing: 0 },
-}));
+});
 
-function getFill(outcome: number | undefined): ColorName {
-  if (outcome === undefined) return 'band';
-  if (outcome === 0) return 'level';
-  return outcome > 0 ? 'sideA' : 'sideB';
-}
+const HoleCell = memo(function HoleCell({ hole, outcome }: { hole: number; outcome: number | undefined }): ReactNode {
+  return (
+    <View style={[styles.cell, { top: -Math.sign(outcome ?? 0) * OFFSET }]}>
+      {outcome !== undefined && <SlantedFill color={getSideFill(getSideOfLead(outcome))} />}
+      <Text
+        variant="label"
+        color={outcome === undefined ? 'onBandMuted' : 'onSide'}
+        allowFontScaling={false}
+        style={styles.number}
+      >
+        {hole}
+      </Text>
+    </View>
+  );
+});
 
 /** The first side's holes are raised and the second side's lowered, so that colour is not the only cue. */
-export function HoleStrip({ holes, outcomes }: HoleStripProps): ReactNode {
-  const styles = useStyles();
+export const HoleStrip = memoByValue(function HoleStrip({ holes, outcomes }: HoleStripProps): ReactNode {
   const countHoles = (sign: number): number => outcomes.filter((outcome) => Math.sign(outcome) === sign).length;
   return (
     <View
@@ -42,22 +48,9 @@ export function HoleStrip({ holes, outcomes }: HoleStripProps): ReactNode {
       aria-label={`Holes won: red ${countHoles(1)}, blue ${countHoles(-1)}, halved ${countHoles(0)}`}
       style={styles.strip}
     >
-      {holes.map((hole, holeIndex) => {
-        const outcome = outcomes[holeIndex];
-        return (
-          <View key={hole} style={[styles.cell, { top: -Math.sign(outcome ?? 0) * OFFSET }]}>
-            <SlantedFill color={getFill(outcome)} />
-            <Text
-              variant="label"
-              color={outcome === undefined ? 'onBandMuted' : 'onSide'}
-              allowFontScaling={false}
-              style={styles.number}
-            >
-              {hole}
-            </Text>
-          </View>
-        );
-      })}
+      {holes.map((hole, holeIndex) => (
+        <HoleCell key={hole} hole={hole} outcome={outcomes[holeIndex]} />
+      ))}
     </View>
   );
-}
+});

@@ -1,31 +1,35 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-interface ScoreButtonProps {
+interface EntryButtonProps {
   text: string;
   label: string;
-  isPar?: boolean;
+  isOutlined?: boolean;
   isSelected: boolean;
   onPress(): void;
+}
+
+interface ScoreButtonProps extends Omit<EntryButtonProps, 'text' | 'onPress'> {
+  score: number;
+  onSelect(score: number): void;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
     flex: 1,
-    minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
-  par: { borderWidth: 1.5, borderColor: colors.controlBorder },
+  outlined: { borderWidth: 1.5, borderColor: colors.controlBorder },
   selected: { backgroundColor: colors.selected, borderColor: colors.selected },
   number: { fontSize: 26, lineHeight: 30 },
 }));
 
-export function ScoreButton({ text, label, isPar, isSelected, onPress }: ScoreButtonProps): ReactNode {
+export function EntryButton({ text, label, isOutlined, isSelected, onPress }: EntryButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -33,7 +37,7 @@ export function ScoreButton({ text, label, isPar, isSelected, onPress }: ScoreBu
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.button, isPar && styles.par, isSelected && styles.selected]}
+      style={[styles.button, isOutlined && styles.outlined, isSelected && styles.selected]}
     >
       <Text variant="heading" color={isSelected ? 'onSelected' : 'text'} style={styles.number}>
         {text}
@@ -41,3 +45,7 @@ export function ScoreButton({ text, label, isPar, isSelected, onPress }: ScoreBu
     </Touchable>
   );
 }
+
+export const ScoreButton = memo(function ScoreButton({ score, onSelect, ...props }: ScoreButtonProps): ReactNode {
+  return <EntryButton text={String(score)} onPress={() => onSelect(score)} {...props} />;
+});

@@ -30,11 +30,11 @@ export function ScoreSheet({ ballName, hole, par, gross, onSelect, onClose }: Sc
             {scores.map((score) => (
               <ScoreButton
                 key={score}
-                text={String(score)}
+                score={score}
                 label={String(score)}
-                isPar={score === par}
+                isOutlined={score === par}
                 isSelected={score === gross}
-                onPress={() => selectGross(score)}
+                onSelect={selectGross}
               />
             ))}
           </Row>

@@ -20,7 +20,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-const FORMAT_ICONS: Record<Format, Glyph> = {
+export const FORMAT_ICONS: Record<Format, Glyph> = {
   singles: Swords,
   bestBall: Users,
   nassau: Layers,

@@ -1,24 +1,15 @@
 import { describeHouseRules, isNassau, isRankedMatch, type Match, type MatchPlayMatch } from '@golf/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChoiceGroup } from '../../ui/choice-group';
 import { Disclosure } from '../../ui/disclosure';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import type { MatchDraft, ParsedMatchDraft } from './match-draft';
+import { RuleChoice } from './rule-choice';
 
 const NASSAU_OPTION_FORMATS = ['alternateShot', 'scramble', 'shamble'];
 const SCRAMBLE_SHARE_LABELS = ['Low %', '2nd %', '3rd %', '4th %'];
-
-type RuleOption<Value> = [value: Value, label: string, explanation: string];
-
-interface RuleChoiceProps<Value> {
-  label: string;
-  value: Value;
-  options: RuleOption<NoInfer<Value>>[];
-  onChange(value: Value): void;
-}
 
 interface RulesProps<EditedMatch extends Match> {
   match: EditedMatch;
@@ -31,14 +22,6 @@ interface HouseRulesProps {
 }
 
 const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });
-
-/** A choice that explains the selected option. */
-export function RuleChoice<Value>({ options, ...props }: RuleChoiceProps<Value>): ReactNode {
-  const choices = options.map(([value, label, explanation]) => ({ value, label, explanation }));
-  return (
-    <ChoiceGroup choices={choices} hint={choices.find(({ value }) => value === props.value)?.explanation} {...props} />
-  );
-}
 
 function NassauRules({ match, onChange }: RulesProps<MatchPlayMatch>): ReactNode {
   return (

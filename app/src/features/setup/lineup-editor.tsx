@@ -9,10 +9,8 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING, useColors, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { getSideFill } from '../rounds/side-colors';
+import { getSideFill, SIDE_NAMES } from '../rounds/side-colors';
 import { NumberStepper } from './number-stepper';
-
-const SIDE_NAMES = { A: 'Red', B: 'Blue' };
 
 interface LineupEditorProps<EditedMatch extends Match> {
   players: Player[];

@@ -7,9 +7,10 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { FormatCard, FormatList } from './format-picker';
-import { HouseRules, RuleChoice } from './house-rules';
+import { HouseRules } from './house-rules';
 import { LineupEditor } from './lineup-editor';
 import { parseMatchDraft, type MatchDraft } from './match-draft';
+import { RuleChoice } from './rule-choice';
 import { StrokesPreview } from './strokes-preview';
 
 interface MatchSheetProps {
@@ -79,7 +80,7 @@ export function MatchSheet({ round, initialMatch, onSave, onRemove, onClose }: M
         ]}
         onChange={(handicapMode) => updateDraft({ match: { ...match, handicapMode } })}
       />
-      {!lineupError && <StrokesPreview round={round} match={match} matchResult={scoreSingleMatch(round, match)} />}
+      {!lineupError && <StrokesPreview round={round} matchResult={scoreSingleMatch(round, match)} />}
       {onRemove && <Button label="Remove match" variant="plain" onPress={() => submission.mutate(onRemove)} />}
     </Sheet>
   );

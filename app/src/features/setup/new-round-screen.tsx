@@ -1,4 +1,4 @@
-import { createRoundPlayer } from '@golf/core';
+import { createRoundPlayer, toUserCandidate } from '@golf/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useUser } from '../../account/context';
@@ -8,8 +8,9 @@ import { goBack } from '../../ui/navigation';
 import { CoursePickerScreen } from '../courses/course-picker-screen';
 import type { PlayableCourse } from '../courses/use-recent-courses';
 import { getRoundPath } from '../rounds/round-paths';
+import type { TeeSelection } from './setup-ops';
 import { getStepLabel } from './steps';
-import { TeeStep, type TeeSelection } from './tee-step';
+import { TeeStep } from './tee-step';
 
 /** Steps 1 and 2. The round is created after them, so that players can join by link during step 3. */
 export function NewRoundScreen(): ReactNode {
@@ -21,8 +22,7 @@ export function NewRoundScreen(): ReactNode {
 
   const { tees } = course;
   const createRound = async ({ teeId, holes }: TeeSelection): Promise<void> => {
-    const candidate = { name: user.displayName, handicapIndex: user.handicapIndex, userId: user.id, guestId: null };
-    const player = { ...createRoundPlayer({ players: [], tees }, createId(), candidate), teeId };
+    const player = { ...createRoundPlayer({ players: [], tees }, createId(), toUserCandidate(user)), teeId };
     const { id } = await rounds.createRound({
       courseId: course.id,
       courseName: course.name,

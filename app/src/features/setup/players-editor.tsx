@@ -1,7 +1,17 @@
-import { createRoundPlayer, formatHandicapIndex, getTee, type PlayerCandidate } from '@golf/core';
+import {
+  ApiError,
+  createRoundPlayer,
+  exceedsFreePlayerLimit,
+  formatHandicapIndex,
+  FREE_PLAYER_LIMIT_MESSAGE,
+  getTee,
+  listGroups,
+} from '@golf/core';
+import type { PlayerCandidate, RoundPlayer } from '@golf/core';
 import Link from 'lucide-react-native/icons/link';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
+import { useUser } from '../../account/context';
 import { useServices } from '../../services/context';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
@@ -9,24 +19,41 @@ import { Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { showError } from '../../ui/toasts';
+import { PlayerSuggestions } from '../friends/player-suggestions';
 import type { OpenRound } from '../rounds/round-gate';
 import { InvitationSheet } from '../rounds/round-link-sheets';
 import { CourseHandicapFigure } from './course-handicap-figure';
 import { PlayerSheet } from './player-sheet';
-import { PlayerSuggestions } from '../friends/player-suggestions';
+import { RoundPlayerSheet } from './round-player-sheet';
 
 export function PlayersEditor({ syncedRound, round, result }: OpenRound): ReactNode {
   const { createId } = useServices();
+  const user = useUser();
   const [openSheet, setOpenSheet] = useState<'guest' | 'invitation' | null>(null);
   const [editedPlayerId, setEditedPlayerId] = useState<string | null>(null);
   const editedPlayer = round.players.find((player) => player.id === editedPlayerId);
 
-  const addPlayer = (candidate: PlayerCandidate): Promise<void> =>
-    syncedRound.submitOps({ type: 'addPlayer', player: createRoundPlayer(round, createId(), candidate) });
-  const removePlayer = (playerId: string): void => {
-    setEditedPlayerId(null);
-    syncedRound.submitOps({ type: 'removePlayer', playerId }).catch(showError);
+  const hasGroups = listGroups(round, null).length > 1;
+
+  const addPlayer = async (candidate: PlayerCandidate): Promise<void> => {
+    const player = createRoundPlayer(round, createId(), candidate);
+    // Another owner's subscription is known only from a round that already exceeds the limit.
+    const isCovered = user.isPro || (round.ownerId !== user.id && exceedsFreePlayerLimit(round));
+    if (!isCovered && exceedsFreePlayerLimit({ ...round, players: [...round.players, player] })) {
+      throw new ApiError('subscriptionRequired', FREE_PLAYER_LIMIT_MESSAGE);
+    }
+    await syncedRound.submitOps({ type: 'addPlayer', player });
   };
+  const describePlayer = (player: RoundPlayer): string =>
+    [
+      player.isWithdrawn && 'Withdrawn',
+      !player.userId && 'Guest',
+      `Index ${formatHandicapIndex(player.handicapIndex)}`,
+      getTee(round, player.teeId).name,
+      hasGroups && `Group ${player.group}`,
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
   return (
     <>
@@ -37,7 +64,7 @@ export function PlayersEditor({ syncedRound, round, result }: OpenRound): ReactN
               key={player.id}
               leading={<Avatar name={player.name} />}
               title={player.name}
-              subtitle={`${player.userId ? '' : 'Guest · '}Index ${formatHandicapIndex(player.handicapIndex)} · ${getTee(round, player.teeId).name}`}
+              subtitle={describePlayer(player)}
               trailing={<CourseHandicapFigure courseHandicap={result.courseHandicaps[player.id] ?? 0} />}
               onPress={() => setEditedPlayerId(player.id)}
             />
@@ -69,13 +96,12 @@ export function PlayersEditor({ syncedRound, round, result }: OpenRound): ReactN
       )}
       {openSheet === 'invitation' && <InvitationSheet syncedRound={syncedRound} onClose={() => setOpenSheet(null)} />}
       {editedPlayer && (
-        <PlayerSheet
+        <RoundPlayerSheet
+          syncedRound={syncedRound}
+          round={round}
           player={editedPlayer}
-          onSave={(changes) => syncedRound.submitOps({ type: 'updatePlayer', playerId: editedPlayer.id, changes })}
           onClose={() => setEditedPlayerId(null)}
-        >
-          <Button label="Remove from round" variant="plain" onPress={() => removePlayer(editedPlayer.id)} />
-        </PlayerSheet>
+        />
       )}
     </>
   );

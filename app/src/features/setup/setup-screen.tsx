@@ -9,27 +9,18 @@ import { getRoundPath } from '../rounds/round-paths';
 import { SyncNotices } from '../rounds/sync-notices';
 import { MatchesEditor } from './matches-editor';
 import { PlayersEditor } from './players-editor';
+import { createTeeOps, type TeeSelection } from './setup-ops';
 import { StartStep } from './start-step';
 import { getStepLabel, type SetupStep } from './steps';
-import { TeeStep, type TeeSelection } from './tee-step';
+import { TeeStep } from './tee-step';
 
 function SetupSteps(openRound: OpenRound): ReactNode {
   const { syncedRound, round } = openRound;
   const [step, setStep] = useState<Exclude<SetupStep, 'course'>>('players');
   if (round.isStarted) return <Redirect href={getRoundPath(round.id, 'live')} />;
 
-  const mainTeeId = round.players[0]?.teeId;
-  const changeTee = async ({ teeId, holes }: TeeSelection): Promise<void> => {
-    const { courseId, courseName, date, tees } = round;
-    const teeChanges = round.players
-      .filter((player) => player.teeId === mainTeeId)
-      .map((player) => ({ type: 'updatePlayer' as const, playerId: player.id, changes: { teeId } }));
-    await syncedRound.submitOps(
-      { type: 'setLayout', layout: { courseId, courseName, date, tees, holes } },
-      ...teeChanges,
-    );
-    setStep('players');
-  };
+  const changeTee = (selection: TeeSelection): Promise<void> =>
+    syncedRound.submitOps(...createTeeOps(round, selection)).then(() => setStep('players'));
   const menu = <RoundMenu syncedRound={syncedRound} />;
 
   switch (step) {
@@ -38,7 +29,8 @@ function SetupSteps(openRound: OpenRound): ReactNode {
         <TeeStep
           courseName={round.courseName}
           tees={round.tees}
-          defaultTeeId={mainTeeId}
+          defaultTeeId={round.players[0]?.teeId}
+          defaultHoles={round.holes}
           onSubmit={changeTee}
           onBack={goBack}
         />

@@ -25,7 +25,7 @@ export function StartStep({ syncedRound, round, result, onBack }: OpenRound & { 
       <Panel isPadded>
         <Column gap="xs">
           <Text variant="label" color="textMuted">
-            {formatDate(round.date)} · {formatCount(round.holes.length, 'hole')}
+            {formatDate(round.date)} · {formatCount(round.holes.length, 'hole')} from hole {round.holes[0]}
           </Text>
           <Text variant="title">{round.courseName}</Text>
           <Text color="textMuted">{joinNames(round.players.map((player) => player.name))}</Text>

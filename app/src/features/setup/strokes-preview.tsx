@@ -1,26 +1,21 @@
 import { explainStrokes, formatHandicap, getBallName } from '@golf/core';
-import type { Match, MatchResult, PublicRound, ScoredBall } from '@golf/core';
+import type { ScoredBall } from '@golf/core';
 import type { ReactNode } from 'react';
 import { Disclosure } from '../../ui/disclosure';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { describeHoleStrokes } from '../scorecard/stroke-dots';
-
-interface StrokesPreviewProps {
-  round: PublicRound;
-  match: Match;
-  matchResult: MatchResult;
-}
+import type { MatchViewProps } from '../scoring/match-status';
 
 const useStyles = createThemedStyles((colors) => ({
   arithmetic: { padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: colors.background },
 }));
 
-function StrokeArithmetic({ round, match, matchResult, ball }: StrokesPreviewProps & { ball: ScoredBall }): ReactNode {
+function StrokeArithmetic({ round, matchResult, ball }: MatchViewProps & { ball: ScoredBall }): ReactNode {
   return (
     <Column gap="sm" style={useStyles().arithmetic}>
-      {explainStrokes(round, match, matchResult, ball).map(({ label, text }, index) => (
+      {explainStrokes(round, matchResult, ball).map(({ label, text }, index) => (
         <Column key={index} gap="xxs">
           <Text variant="label" color="textMuted">
             {label}
@@ -33,9 +28,9 @@ function StrokeArithmetic({ round, match, matchResult, ball }: StrokesPreviewPro
 }
 
 /** Each ball's strokes in a match. A row opens into the arithmetic. */
-export function StrokesPreview(props: StrokesPreviewProps): ReactNode {
-  const { round, match, matchResult } = props;
-  if (match.handicapMode === 'gross') return null;
+export function StrokesPreview(props: MatchViewProps): ReactNode {
+  const { round, matchResult } = props;
+  if (matchResult.match.handicapMode === 'gross') return null;
   return (
     <Column gap="xs">
       {matchResult.balls.map((ball) => (

@@ -9,26 +9,28 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { showError } from '../../ui/toasts';
 import { CourseHandicapFigure } from './course-handicap-figure';
+import { HolesPicker } from './holes-picker';
+import type { TeeSelection } from './setup-ops';
 import { getStepLabel } from './steps';
-
-export interface TeeSelection {
-  teeId: string;
-  holes: number[];
-}
 
 interface TeeStepProps {
   courseName: string;
   tees: Tee[];
   defaultTeeId?: string;
+  defaultHoles?: number[];
   onSubmit(selection: TeeSelection): Promise<void>;
   onBack(): void;
 }
 
-export function TeeStep({ courseName, tees, defaultTeeId, onSubmit, onBack }: TeeStepProps): ReactNode {
+export function TeeStep({ courseName, tees, defaultTeeId, defaultHoles, onSubmit, onBack }: TeeStepProps): ReactNode {
   const { handicapIndex } = useUser();
   const [teeId, setTeeId] = useState(defaultTeeId ?? getItem(tees, 0).id);
   const { mutate, isPending } = useMutation({ mutationFn: onSubmit, onError: showError });
-  const holes = createPlayingOrder(getTee({ tees }, teeId).pars.length === 9 ? 9 : 18, 1);
+  const [selectedHoles, setSelectedHoles] = useState(defaultHoles ?? createPlayingOrder(18, 1));
+  const getPlayableHoles = (tee: Tee): number[] =>
+    Math.max(...selectedHoles) > tee.pars.length ? createPlayingOrder(9, 1) : selectedHoles;
+  const selectedTee = getTee({ tees }, teeId);
+  const holes = getPlayableHoles(selectedTee);
   return (
     <Screen
       overline={getStepLabel('tee')}
@@ -44,7 +46,9 @@ export function TeeStep({ courseName, tees, defaultTeeId, onSubmit, onBack }: Te
               title={tee.name}
               subtitle={`${tee.rating.toFixed(1)} / ${tee.slope} · Par ${sumNumbers(tee.pars)}`}
               trailing={
-                <CourseHandicapFigure courseHandicap={getCourseHandicap(handicapIndex, tee, tee.pars.length)} />
+                <CourseHandicapFigure
+                  courseHandicap={getCourseHandicap(handicapIndex, tee, getPlayableHoles(tee).length)}
+                />
               }
               isSelected={tee.id === teeId}
               onPress={() => setTeeId(tee.id)}
@@ -52,6 +56,7 @@ export function TeeStep({ courseName, tees, defaultTeeId, onSubmit, onBack }: Te
           ))}
         </Panel>
       </Section>
+      <HolesPicker holes={holes} isNineHoleCourse={selectedTee.pars.length === 9} onChange={setSelectedHoles} />
     </Screen>
   );
 }

@@ -54,8 +54,8 @@ function explainPlayingHandicap(match: Match, ball: ScoredBall, cards: readonly 
   return { label: 'Playing handicap', text: `${terms.join(' + ')} = ${outcome}` };
 }
 
-function explainDifference(match: Match, result: MatchResult, ball: ScoredBall): ArithmeticStep {
-  const key = isDifferenceRoundedOnce(match) ? 'unroundedPlayingHandicap' : 'playingHandicap';
+function explainDifference(result: MatchResult, ball: ScoredBall): ArithmeticStep {
+  const key = isDifferenceRoundedOnce(result.match) ? 'unroundedPlayingHandicap' : 'playingHandicap';
   const lowest = Math.min(...result.balls.map((other) => other[key]));
   const lowestText = lowest < 0 ? `(${formatOperand(lowest)})` : formatOperand(lowest);
   return {
@@ -77,19 +77,15 @@ function explainAllocation(round: PublicRound, ball: ScoredBall): ArithmeticStep
 }
 
 /** Lists the steps from the handicap indexes of the ball's players to its strokes in a net match. */
-export function explainStrokes(
-  round: PublicRound,
-  match: Match,
-  result: MatchResult,
-  ball: ScoredBall,
-): ArithmeticStep[] {
+export function explainStrokes(round: PublicRound, result: MatchResult, ball: ScoredBall): ArithmeticStep[] {
+  const { match } = result;
   const cardsByPlayerId = createPlayerCards(round);
   const cards = ball.playerIds.map((id) => requireDefined(cardsByPlayerId.get(id), 'the card of a match player'));
   const steps = [
     ...cards.map((card) => explainCourseHandicap(round, card)),
     explainPlayingHandicap(match, ball, cards),
   ];
-  if (match.handicapMode === 'netOffLow') steps.push(explainDifference(match, result, ball));
+  if (match.handicapMode === 'netOffLow') steps.push(explainDifference(result, ball));
   if (ball.strokeCount !== 0) steps.push(explainAllocation(round, ball));
   return steps;
 }

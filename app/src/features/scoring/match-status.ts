@@ -1,0 +1,42 @@
+import {
+  describeLineup,
+  describeNextHole,
+  describeWaiting,
+  findPlayerSide,
+  getMatchTitle,
+  getPlayerNames,
+  joinNames,
+} from '@golf/core';
+import type { MatchResult, PublicRound, Side } from '@golf/core';
+
+export interface MatchViewProps {
+  round: PublicRound;
+  matchResult: MatchResult;
+}
+
+/** The texts of a match's banner or row. */
+export interface MatchStatus {
+  title: string;
+  /** Null for a game without two sides, whose standings name the players. */
+  lineup: string | null;
+  headline: string;
+  leaderNames: string;
+  leadingSide: Side | null;
+  /** What the match waits for, or what its next hole is for. Null once final. */
+  caption: string | null;
+  badge: 'Final' | 'Dormie' | null;
+}
+
+export function createMatchStatus(round: PublicRound, matchResult: MatchResult): MatchStatus {
+  const { match, kind, headline, leaderIds, isFinal } = matchResult;
+  const liveBadge = kind === 'matchPlay' && matchResult.isDormie ? 'Dormie' : null;
+  return {
+    title: `${match.isSide ? 'Side ' : ''}${getMatchTitle(match)}`,
+    lineup: kind === 'matchPlay' || kind === 'vegas' ? describeLineup(round, match) : null,
+    headline,
+    leaderNames: joinNames(getPlayerNames(round, leaderIds)),
+    leadingSide: findPlayerSide(match, leaderIds[0]),
+    caption: describeWaiting(round, matchResult) ?? describeNextHole(round, matchResult),
+    badge: isFinal ? 'Final' : liveBadge,
+  };
+}

@@ -1,0 +1,1 @@
+export { EditRoundScreen as default } from '../../../../features/setup/edit-round-screen';
