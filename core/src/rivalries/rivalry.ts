@@ -3,6 +3,7 @@ import { FORMAT_IDS, type Format } from '../rounds/match';
 import { countOutcomes, getStreakLength, listSharedMatches } from './meetings';
 import type { Meeting, SharedRound, WinRecord } from './meetings';
 import type { CardTotals } from './round-entry';
+import type { StrokeSuggestion } from './stroke-suggestion';
 
 const RECENT_MEETING_COUNT = 20;
 
@@ -32,6 +33,10 @@ export interface Rivalry {
   other: RivalStats;
   /** Oldest first. */
   recentMeetings: RecentMeeting[];
+}
+
+export interface RivalryReply extends Rivalry {
+  suggestion: StrokeSuggestion | null;
 }
 
 /** Rounds half away from zero, so that both rivals see the same magnitude. Adding 0 normalizes −0. */

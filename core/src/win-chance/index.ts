@@ -1,2 +1,3 @@
 export * from './bet-chance';
 export type { Chance } from './hole-chance';
+export * from './favorite';

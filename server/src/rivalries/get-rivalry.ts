@@ -1,11 +1,7 @@
 import { findLopsidedRun, suggestStrokes, summarizeRivalry } from '@golf/core';
-import type { Rivalry, Round, StrokeSuggestion } from '@golf/core';
+import type { RivalryReply, Round } from '@golf/core';
 import type { Knex } from 'knex';
 import { listSharedRounds } from './entries';
-
-export interface RivalryReply extends Rivalry {
-  suggestion: StrokeSuggestion | null;
-}
 
 async function readRivalry(trx: Knex.Transaction, userId: string, opponentId: string): Promise<RivalryReply> {
   const [sharedRounds = []] = await listSharedRounds(trx, [[userId, opponentId]]);

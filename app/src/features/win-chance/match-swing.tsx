@@ -1,6 +1,27 @@
-import type { Match, MatchResult, PublicRound } from '@golf/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, SPACING } from '../../ui/theme';
+import type { MatchViewProps } from '../scoring/match-banner';
+import { SwingChart } from './swing-chart';
 
-export function MatchSwing(_props: { round: PublicRound; match: Match; matchResult: MatchResult }): ReactNode {
-  return null;
+const CHART_HEIGHT = 96;
+
+const useStyles = createThemedStyles((colors) => ({
+  // The horizontal padding is that of `HoleStrip`, so that each step of the chart lies under its hole.
+  band: {
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    backgroundColor: colors.band,
+  },
+}));
+
+export function MatchSwing({ round, match, matchResult }: MatchViewProps): ReactNode {
+  const styles = useStyles();
+  if (matchResult.kind !== 'matchPlay' || !('nassau' in match) || matchResult.holesCounted === 0) return null;
+  return (
+    <View style={styles.band}>
+      <SwingChart round={round} match={match} matchResult={matchResult} height={CHART_HEIGHT} />
+    </View>
+  );
 }

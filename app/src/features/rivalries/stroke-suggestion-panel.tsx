@@ -1,0 +1,34 @@
+import { formatCount, formatWinRecord, type StrokeSuggestion } from '@golf/core';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import { Icon } from '../../ui/icon';
+import { Column, Panel, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { countMatches } from './outcomes';
+
+interface StrokeSuggestionPanelProps {
+  suggestion: StrokeSuggestion | null;
+  opponentName: string;
+}
+
+export function StrokeSuggestionPanel({ suggestion, opponentName }: StrokeSuggestionPanelProps): ReactNode {
+  if (!suggestion) return null;
+  const { extraStrokes, actualRecord, replayedRecord } = suggestion;
+  const strokes = formatCount(Math.abs(extraStrokes), 'more stroke');
+  return (
+    <Panel isPadded>
+      <Row gap="md">
+        <Icon glyph={Scale} />
+        <Column gap="xxs" isFlexible>
+          <Text variant="bodyStrong">
+            {extraStrokes > 0 ? `Ask ${opponentName} for ${strokes}` : `Offer ${opponentName} ${strokes}`}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            Replayed with that on top of the handicaps, per 18 holes, your last {countMatches(actualRecord)} matches go{' '}
+            {formatWinRecord(replayedRecord)} instead of {formatWinRecord(actualRecord)}.
+          </Text>
+        </Column>
+      </Row>
+    </Panel>
+  );
+}
