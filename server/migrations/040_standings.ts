@@ -17,6 +17,9 @@ export async function up(db: Knex): Promise<void> {
       result json not null,
       primary key (event_id, fingerprint)
     );
+
+    -- These are rewritten after every live score, where compressing them would cost more than folding them.
+    alter table event_standings alter leaderboard set storage external, alter entries set storage external;
   `);
 }
 

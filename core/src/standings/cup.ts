@@ -31,6 +31,8 @@ export interface Cup {
   target: number | null;
   /** True when an unfinished game outside match play is counted as an even chance. */
   hasEvenChanceGames: boolean;
+  /** The probability of a tied cup. Null while the cup has `unplannedRoundCount`. */
+  tieChance: number | null;
   winnerId: string | null;
 }
 
@@ -88,7 +90,7 @@ export function createCup(event: GolfEvent, rounds: readonly ScheduledRound[], t
   const contestsToWin = (contestCount + 1) / 2;
   const unplannedRoundCount = rounds.filter((round) => round.matches.length === 0 && !round.isComplete).length;
   const isPlanned = unplannedRoundCount === 0 && contestCount > 0;
-  const { win, lose } = getCupChance(
+  const { win, halve, lose } = getCupChance(
     sumNumbers(finalContests.map((contest) => contest.outcome)),
     openContests.map((contest) => contest.chance ?? EVEN_CHANCE),
   );
@@ -114,6 +116,7 @@ export function createCup(event: GolfEvent, rounds: readonly ScheduledRound[], t
     unplannedRoundCount,
     target: isPlanned && event.halvePts * 2 === event.winPts ? roundEventPoints(contestsToWin * event.winPts) : null,
     hasEvenChanceGames: openContests.some((contest) => contest.chance === null),
+    tieChance: isPlanned ? halve : null,
     winnerId: teams.find((team) => isPlanned && team.contestsNeeded === 0)?.id ?? null,
   };
 }

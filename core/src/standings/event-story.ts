@@ -3,7 +3,7 @@ import type { GolfEvent } from '../events/event';
 import { joinWords, spellCount, spellNumber } from '../stories/phrasing';
 import { listCupMatches, type Cup } from './cup';
 import type { EventMatch } from './event-match';
-import { listEntries, sumEntries, type ScheduledRound, type StandingsRow } from './table';
+import { foldCompetitor, type ScheduledRound, type StandingsRow } from './table';
 import { describeEventPoints, formatEventPoints, roundEventPoints } from './tally';
 
 const MAX_NAMED_LEADERS = 3;
@@ -31,10 +31,10 @@ function nameRound(round: ScheduledRound): string {
 }
 
 function listCheckpoints({ event, rounds, rows }: StoryFacts): Checkpoint[] {
+  const histories = rows.map((row) => foldCompetitor(event, rounds, row.id));
   return rounds.flatMap((round, roundIndex) => {
     if (!round.isComplete || Object.keys(round.finalTallies).length === 0) return [];
-    const playedRounds = rounds.slice(0, roundIndex + 1);
-    const totals = rows.map((row) => sumEntries(listEntries(event, playedRounds, row.id)).total);
+    const totals = histories.map(({ runningTotals }) => getItem(runningTotals, roundIndex));
     const topTotal = Math.max(...totals);
     const leaders = rows.filter((_row, index) => totals[index] === topTotal);
     return { round, totals, leader: leaders.length === 1 ? getItem(leaders, 0) : null };
@@ -59,7 +59,7 @@ function describePosition({ event, rounds, rows, cup }: StoryFacts): string {
     if (isOver) return `${leader.name} beat ${runnerUp.name} ${score}.`;
     return `${leader.name} lead ${runnerUp.name} ${score}${cup.winnerId === null ? '' : ' and cannot be caught'}.`;
   }
-  const margin = `${describeEventPoints(roundEventPoints(leader.total - runnerUp.total))} clear`;
+  const margin = `${formatEventPoints(roundEventPoints(leader.total - runnerUp.total))} clear`;
   const isRunnerUpAlone = rows[2]?.rank !== runnerUp.rank;
   const leadVerb = isTeamEvent ? 'lead' : 'leads';
   return `${leader.name} ${isOver ? 'won' : leadVerb} with ${points}, ${margin}${isRunnerUpAlone ? ` of ${runnerUp.name}` : ''}.`;

@@ -1,6 +1,7 @@
 import { getItem } from '../collections';
 import { rankRows } from '../formats/ranking';
 import type { RankedResult } from '../formats/result';
+import { STABLEFORD_RULES } from '../formats/stableford';
 import type { MembersByPlayerId } from './outcomes';
 import { createEmptyTally, type RoundTallies } from './tally';
 
@@ -10,13 +11,19 @@ interface StablefordCard {
   isWithdrawn: boolean;
 }
 
-/** A member who is in several of `results` counts once, by the first. One who entered no hole is absent. */
+/**
+ * A member who is in several of `results` counts once, by the first. One who entered no hole is absent.
+ * A live card is completed with net pars, so that it compares fairly with cards that are further on.
+ */
 function listCards(results: readonly RankedResult[], members: MembersByPlayerId): StablefordCard[] {
   const cards = new Map<string, StablefordCard>();
-  for (const { playerIds, total, holesPlayed, isWithdrawn } of results.flatMap((result) => result.standings)) {
-    const memberId = members.get(getItem(playerIds, 0))?.id;
-    if (memberId !== undefined && holesPlayed > 0 && !cards.has(memberId))
-      cards.set(memberId, { memberId, total, isWithdrawn });
+  for (const { standings, isFinal } of results) {
+    for (const { playerIds, total, holeValues, holesPlayed, isWithdrawn } of standings) {
+      const memberId = members.get(getItem(playerIds, 0))?.id;
+      if (memberId === undefined || holesPlayed === 0 || cards.has(memberId)) continue;
+      const holesLeft = isFinal || isWithdrawn ? 0 : holeValues.length - holesPlayed;
+      cards.set(memberId, { memberId, total: total + holesLeft * STABLEFORD_RULES.getHoleValue(0), isWithdrawn });
+    }
   }
   return [...cards.values()];
 }

@@ -5,7 +5,7 @@ import { createCup, type Cup } from './cup';
 import type { EventMatch, PlayState } from './event-match';
 import { writeEventStory } from './event-story';
 import { isCupEvent } from './round-result';
-import { createStandingsTable, listEntries, listMemberCompetitors, listTeamCompetitors } from './table';
+import { createStandingsTable, foldCompetitor, listMemberCompetitors, listTeamCompetitors } from './table';
 import type { ScheduledRound, StandingsEntry, StandingsRow } from './table';
 
 /** The `version` of a `changed` message on an event's channel when only a round's scores changed. */
@@ -79,6 +79,8 @@ export function createStandings(event: GolfEvent, rounds: readonly ScheduledRoun
         matches: round.matches,
       })),
     },
-    entries: Object.fromEntries([...teamRows, ...memberRows].map(({ id }) => [id, listEntries(event, rounds, id)])),
+    entries: Object.fromEntries(
+      [...teamRows, ...memberRows].map(({ id }) => [id, foldCompetitor(event, rounds, id).entries]),
+    ),
   };
 }

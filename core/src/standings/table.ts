@@ -1,7 +1,7 @@
 import type { GolfEvent, TeamColor } from '../events/event';
 import { rankRows } from '../formats/ranking';
 import type { EventRoundResult } from './round-result';
-import { createEmptyTally, roundEventPoints, type RoundTally, type Tally } from './tally';
+import { createEmptyTally, getTallyTotal, roundEventPoints, type RoundTally, type Tally } from './tally';
 
 /** A round's result with its position in the event. */
 export interface ScheduledRound extends EventRoundResult {
@@ -35,6 +35,14 @@ export interface StandingsRow extends Competitor, Tally {
   roundCount: number;
 }
 
+interface CompetitorHistory {
+  entries: StandingsEntry[];
+  /** The total as it stood after each round. */
+  runningTotals: number[];
+  /** `points` leaves out dropped rounds. */
+  sum: Tally;
+}
+
 export function listTeamCompetitors(event: GolfEvent): Competitor[] {
   return event.teams.map(({ id, name, color }) => ({ id, name, color, hasLeft: false }));
 }
@@ -53,36 +61,39 @@ export function listMemberCompetitors(event: GolfEvent, rounds: readonly Schedul
     }));
 }
 
-/** Of equal totals, the later round is dropped first. */
-export function listEntries(
+/** Marks the lowest entry that still counts, the later of equals, and returns it. */
+function dropLowestEntry(entries: readonly StandingsEntry[]): StandingsEntry {
+  const lowestEntry = entries
+    .filter((entry) => !entry.isDropped)
+    .reduce((lowest, entry) => (entry.points <= lowest.points ? entry : lowest));
+  lowestEntry.isDropped = true;
+  return lowestEntry;
+}
+
+export function foldCompetitor(
   event: GolfEvent,
   rounds: readonly ScheduledRound[],
   competitorId: string,
-): StandingsEntry[] {
+): CompetitorHistory {
+  const maxCountedRounds = (event.scoringMode === 'pointsRace' ? event.bestN : null) ?? Infinity;
   const entries: StandingsEntry[] = [];
+  const runningTotals: number[] = [];
+  const sum = createEmptyTally();
   for (const [roundIndex, round] of rounds.entries()) {
     const tally = round.finalTallies[competitorId];
-    if (tally) entries.push({ roundIndex, isDropped: false, ...tally });
+    if (tally) {
+      const { points, bonus, wins, halves, losses, rank } = tally;
+      entries.push({ roundIndex, points, bonus, wins, halves, losses, rank, isDropped: false });
+      const droppedPoints = entries.length > maxCountedRounds ? dropLowestEntry(entries).points : 0;
+      sum.points = roundEventPoints(sum.points + points - droppedPoints);
+      sum.bonus = roundEventPoints(sum.bonus + bonus);
+      sum.wins += wins;
+      sum.halves += halves;
+      sum.losses += losses;
+    }
+    runningTotals.push(getTallyTotal(sum));
   }
-  if (event.scoringMode === 'pointsRace' && event.bestN !== null) {
-    const bestFirst = [...entries].sort(
-      (left, right) => right.points - left.points || left.roundIndex - right.roundIndex,
-    );
-    for (const entry of bestFirst.slice(event.bestN)) entry.isDropped = true;
-  }
-  return entries;
-}
-
-export function sumEntries(entries: readonly StandingsEntry[]): Tally & { total: number } {
-  const sum = createEmptyTally();
-  for (const entry of entries) {
-    if (!entry.isDropped) sum.points = roundEventPoints(sum.points + entry.points);
-    sum.bonus = roundEventPoints(sum.bonus + entry.bonus);
-    sum.wins += entry.wins;
-    sum.halves += entry.halves;
-    sum.losses += entry.losses;
-  }
-  return { total: roundEventPoints(sum.points + sum.bonus), ...sum };
+  return { entries, runningTotals, sum };
 }
 
 function rankCompetitors(
@@ -91,8 +102,8 @@ function rankCompetitors(
   competitors: readonly Competitor[],
 ): Omit<StandingsRow, 'projection'>[] {
   const rows = competitors.map((competitor) => {
-    const entries = listEntries(event, rounds, competitor.id);
-    return { roundCount: entries.length, ...competitor, ...sumEntries(entries) };
+    const { entries, sum } = foldCompetitor(event, rounds, competitor.id);
+    return { roundCount: entries.length, total: getTallyTotal(sum), ...competitor, ...sum };
   });
   return rankRows(rows, (left, right) => right.total - left.total);
 }

@@ -27,6 +27,10 @@ export function roundEventPoints(points: number): number {
   return Math.round(points * 100) / 100;
 }
 
+export function getTallyTotal({ points, bonus }: Tally): number {
+  return roundEventPoints(points + bonus);
+}
+
 /** Formats a half as a fraction: 14½, ½, 3, 0.25. */
 export function formatEventPoints(points: number): string {
   if (points % 1 !== 0.5) return formatDecimal(points);

@@ -36,6 +36,11 @@ test('bonuses wait for the last group', () => {
   expect(getRaceTotals({ bonuses: [10] }, matches)).toMatchObject({ A: 30, X: 0 });
 });
 
+test('a live card is projected with net pars on its remaining holes', () => {
+  const { leaderboard } = foldRace({ bonuses: [10] }, [playStableford({ A: 39, B: 36 }, 5)]);
+  expect(leaderboard.memberRows[0]).toMatchObject({ name: 'A', total: 0, projection: { total: 49, rank: 1 } });
+});
+
 test('a void round counts for nothing', () => {
   const round = createRound([playStableford({ A: 40, B: 20 }, 9)], { ending: 'void' });
   expect(foldRace({ bonuses: [10] }, round).entries.A).toEqual([]);

@@ -12,9 +12,10 @@ import { getTeamFill, TeamFill } from './team-fill';
 const MAX_TICKED_CONTEST_COUNT = 40;
 
 const useStyles = createThemedStyles((colors) => ({
-  team: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  team: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
   wideTeam: { alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md, paddingHorizontal: SPACING.xl },
   stretched: { alignItems: 'stretch' },
+  forecasts: { alignItems: 'flex-end' },
   total: { fontSize: 56, lineHeight: 60, flexShrink: 0 },
   target: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
   track: { height: 16, backgroundColor: colors.bandRaised, transform: SLANT },
@@ -35,16 +36,19 @@ const useStyles = createThemedStyles((colors) => ({
 
 /** Rounding never shows an open cup as 0% or 100%. */
 function formatChance(chance: number): string {
-  if (chance > 0.99) return 'Over 99% to win';
-  return chance > 0 && chance < 0.01 ? 'Under 1% to win' : `${Math.round(chance * 100)}% to win`;
+  if (chance > 0.99) return 'Over 99%';
+  return chance > 0 && chance < 0.01 ? 'Under 1%' : `${Math.round(chance * 100)}%`;
+}
+
+function isCupOpen(cup: Cup): boolean {
+  return cup.winnerId === null && cup.remainingContestCount > 0;
 }
 
 function listForecasts(cup: Cup, { id, chance, projection }: CupTeam): string[] {
-  const isOpen = cup.winnerId === null && cup.remainingContestCount > 0;
   return [
     ...(cup.winnerId === id ? ['Winners'] : []),
     ...(projection ? [`Projected ${formatEventPoints(projection.total)}`] : []),
-    ...(isOpen && chance !== null ? [formatChance(chance)] : []),
+    ...(isCupOpen(cup) && chance !== null ? [`${formatChance(chance)} to win`] : []),
   ];
 }
 
@@ -102,6 +106,13 @@ function RaceTrack({ cup: { teams, contestCount } }: { cup: Cup }): ReactNode {
 /** Draws a cup on a `band` background. `isWide` is the TV board's layout. */
 export function CupRace({ cup, isWide = false }: { cup: Cup; isWide?: boolean }): ReactNode {
   const styles = useStyles();
+  const renderForecast = (teamIndex: number, textAlign: 'left' | 'right'): ReactNode => (
+    <Column isFlexible>
+      <Text variant="figure" color="onBand" style={{ textAlign }}>
+        {listForecasts(cup, getItem(cup.teams, teamIndex)).join(isWide ? '  ·  ' : '\n')}
+      </Text>
+    </Column>
+  );
   return (
     <Column gap="sm">
       <Row style={styles.stretched}>
@@ -123,14 +134,14 @@ export function CupRace({ cup, isWide = false }: { cup: Cup; isWide?: boolean })
         <TeamScore team={getItem(cup.teams, 1)} edge="right" isWide={isWide} />
       </Row>
       {cup.contestCount > 0 && cup.unplannedRoundCount === 0 && <RaceTrack cup={cup} />}
-      <Row style={styles.stretched}>
-        {cup.teams.map((team, index) => (
-          <Column key={team.id} isFlexible>
-            <Text variant="figure" color="onBandMuted" style={{ textAlign: index === 0 ? 'left' : 'right' }}>
-              {listForecasts(cup, team).join(isWide ? '  ·  ' : '\n')}
-            </Text>
-          </Column>
-        ))}
+      <Row style={styles.forecasts}>
+        {renderForecast(0, 'left')}
+        {isCupOpen(cup) && cup.tieChance !== null && (
+          <Text variant="figure" color="onBandMuted">
+            {formatChance(cup.tieChance)} tie
+          </Text>
+        )}
+        {renderForecast(1, 'right')}
       </Row>
     </Column>
   );

@@ -26,7 +26,7 @@ interface RoundMatchesProps extends Pick<LeaderboardViewProps, 'onOpenRound'> {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  band: { backgroundColor: colors.band },
+  band: { backgroundColor: colors.band, paddingHorizontal: SPACING.md },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginVertical: -SPACING.sm },
 }));
 

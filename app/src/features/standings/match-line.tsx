@@ -19,10 +19,11 @@ interface MatchLineProps {
 
 const styles = StyleSheet.create({
   line: { flexGrow: 1, alignItems: 'stretch' },
-  side: { flex: 1, minWidth: 0, justifyContent: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xxs },
+  side: { flex: 1, minWidth: 0, justifyContent: 'center', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs },
   wideSide: { paddingHorizontal: SPACING.xl },
-  status: { width: 76, minHeight: 44, alignItems: 'center', justifyContent: 'center' },
+  status: { width: 72, minHeight: 44, alignItems: 'center', justifyContent: 'center' },
   wideStatus: { width: 156, minHeight: 0, flexDirection: 'row', gap: SPACING.sm },
+  narrowName: { fontSize: 16, lineHeight: 19 },
   leftArrow: { position: 'absolute', left: 0 },
   rightArrow: { position: 'absolute', right: 0 },
 });
@@ -65,7 +66,12 @@ export function MatchLine({ match, teams, isWide = false }: MatchLineProps): Rea
       ) : (
         <SlantedFill color="bandRaised" />
       )}
-      <Text variant={variant} color="onBand" numberOfLines={isWide ? 1 : 4} style={{ textAlign }}>
+      <Text
+        variant={variant}
+        color="onBand"
+        numberOfLines={isWide ? 1 : 4}
+        style={[{ textAlign }, !isWide && styles.narrowName]}
+      >
         {side.name}
       </Text>
     </View>

@@ -2,13 +2,13 @@ import { formatCount, formatEventPoints } from '@golf/core';
 import type { Leaderboard, ScoringMode, StandingsRow, Tally } from '@golf/core';
 
 export function describeTally({ wins, losses, halves }: Tally): string {
-  return `Won ${wins} · Lost ${losses} · Halved ${halves}`;
+  return `${wins} won · ${losses} lost${halves > 0 ? ` · ${halves}\u00a0halved` : ''}`;
 }
 
 export function describeRow(row: StandingsRow, scoringMode: ScoringMode): string {
   if (scoringMode !== 'pointsRace') return describeTally(row);
   const rounds = formatCount(row.roundCount, 'round');
-  return row.bonus === 0 ? rounds : `${rounds} · ${formatEventPoints(row.bonus)} bonus`;
+  return row.bonus === 0 ? rounds : `${rounds} · ${formatEventPoints(row.bonus)}\u00a0bonus`;
 }
 
 /** Returns "3", "T3" for a shared rank, or a dash before any of `rows` has a result. */

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   name: { flexGrow: 1, textTransform: 'uppercase' },
   marker: { width: 8, height: 24 },
   pageTitle: { maxWidth: '50%' },
-  caption: { height: 34, paddingHorizontal: SPACING.lg },
+  caption: { minHeight: 34, paddingHorizontal: SPACING.lg },
   pageMarker: { width: 10, height: 6 },
   code: { letterSpacing: 2 },
 });
@@ -76,7 +76,7 @@ export function LandscapeBoard({ leaderboard, code, staleMessage }: LandscapeBoa
           <Row role={staleMessage === null ? undefined : 'alert'} isFlexible style={styles.caption}>
             <SlantedFill color={staleMessage === null ? 'accent' : 'sideA'} />
             {staleMessage !== null && <Icon glyph={CloudOff} color="onSide" size={20} />}
-            <Text variant="figure" color={staleMessage === null ? 'onAccent' : 'onSide'} numberOfLines={1}>
+            <Text variant="figure" color={staleMessage === null ? 'onAccent' : 'onSide'} numberOfLines={2}>
               {staleMessage ?? caption}
             </Text>
           </Row>
