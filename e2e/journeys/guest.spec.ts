@@ -30,7 +30,7 @@ test('journey: guest', async ({ openPhone, server }) => {
   let guestPage, guestUrl;
 
   await test.step('the host adds a past guest and shows their link', async () => {
-    await pickCourseAndTee(hostPage, NEUTRAL_COURSE.name, NEUTRAL_COURSE.tees[0].name);
+    await pickCourseAndTee(hostPage, 'Gorse Point', NEUTRAL_COURSE.tees[0].name);
     await tapButton(hostPage, /^Pat Past guest/);
     await startSinglesMatch(hostPage);
     await tapButton(hostPage, 'Round menu');

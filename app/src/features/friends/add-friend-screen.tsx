@@ -57,7 +57,7 @@ export function AddFriendScreen(): ReactNode {
         value={typedText}
         onChangeText={setTypedText}
         maxLength={LIMITS.titleLength}
-        inputMode="search"
+        returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
