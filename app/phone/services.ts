@@ -1,4 +1,3 @@
-import { requireDefined } from '@golf/core';
 import { openAsync } from '@op-engineering/op-sqlite';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
@@ -6,6 +5,7 @@ import type { Services } from '../src/services/services';
 import { createLiveActivityLockScreen } from './lock-screen/live-activity';
 import { createOngoingNotificationLockScreen } from './lock-screen/ongoing-notification';
 import { createNetwork } from './network';
+import { getServerUrl } from './server-url';
 import { sessionStorage } from './session-storage';
 import { device } from './device';
 import { location } from './location';
@@ -17,10 +17,7 @@ import { purchases } from './purchases';
 import { sharing } from './sharing';
 
 export function createPhoneServices(): Services {
-  const serverUrl = requireDefined<string>(process.env.EXPO_PUBLIC_SERVER_URL, 'EXPO_PUBLIC_SERVER_URL').replace(
-    /\/$/,
-    '',
-  );
+  const serverUrl = getServerUrl();
   return {
     serverUrl,
     createId: randomUUID,

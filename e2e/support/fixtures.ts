@@ -22,7 +22,7 @@ export const test = baseTest.extend({
     const pageErrors = [];
     await provideFixture(async (account, appPath = '/', contextOptions = {}) => {
       const localStorage = account ? [{ name: 'session', value: JSON.stringify(account.session) }] : [];
-      const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
+      const storageState = { cookies: [], origins: [{ origin: contextOptions.baseURL ?? server.url, localStorage }] };
       const context = await browser.newContext({
         ...PHONE_OPTIONS,
         baseURL: server.url,

@@ -1,3 +1,5 @@
+importScripts('/notification-clicks.js');
+
 /** Serves the files that offline-loading.ts has cached. API requests pass through. */
 const CACHE_NAME = 'app-files';
 const NETWORK_TIMEOUT_MS = 4000;

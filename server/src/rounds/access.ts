@@ -1,19 +1,33 @@
 import { ApiError, LIMITS, type Actor, type Round } from '@golf/core';
 import type { Knex } from 'knex';
 import { hasSubscription } from '../accounts/subscription';
-import { authorizeEventRound, canOpenEventRound, listEventUserIds } from '../events/round-access';
+import { authorizeEventRound, canOpenEventRound, canScoreEventRound, listEventUserIds } from '../events/round-access';
 import { listFriendIds } from '../friends/round-access';
 import { resolveAddedGuests } from '../guests/round-access';
 import { listMemberIds } from './members';
 
+const NO_ACCESS_MESSAGE = 'You’re not in this round. Ask a player for its invitation link.';
 export const PLAYER_LIMIT_MESSAGE = `Rounds of more than ${LIMITS.freePlayersPerRound} players need Pro.`;
 
+function isParticipant(round: Round, actor: Actor): boolean {
+  if (actor.type === 'user') return listMemberIds(round).includes(actor.userId);
+  return round.players.some((player) => player.id === actor.playerId && player.userId === null);
+}
+
+/** Participants and the members of the round's event may read it. */
 export async function requireRoundAccess(db: Knex, round: Round, actor: Actor): Promise<void> {
-  const hasAccess =
-    actor.type === 'guest'
-      ? round.players.some((player) => player.id === actor.playerId && player.userId === null)
-      : listMemberIds(round).includes(actor.userId) || (await canOpenEventRound(db, round, actor.userId));
-  if (!hasAccess) throw new ApiError('forbidden', 'You’re not in this round. Ask a player for its invitation link.');
+  if (isParticipant(round, actor) || (actor.type === 'user' && (await canOpenEventRound(db, round, actor.userId))))
+    return;
+  throw new ApiError('forbidden', NO_ACCESS_MESSAGE);
+}
+
+/** Participants and the organizers of the round's event may change it. */
+export async function canEditRound(db: Knex, round: Round, actor: Actor): Promise<boolean> {
+  return isParticipant(round, actor) || (actor.type === 'user' && canScoreEventRound(db, round, actor.userId));
+}
+
+export async function requireRoundEditAccess(db: Knex, round: Round, actor: Actor): Promise<void> {
+  if (!(await canEditRound(db, round, actor))) throw new ApiError('forbidden', NO_ACCESS_MESSAGE);
 }
 
 /** A large round needs an event, or the subscription of its owner or of the user who adds the player. */
