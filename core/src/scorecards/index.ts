@@ -1,1 +1,4 @@
+export * from './merge-readings';
+export * from './paper-round';
 export * from './reading';
+export * from './upload';
