@@ -1,1 +1,1 @@
-export const location = {};
+export const location = { requestCoordinates: async () => 'denied' };

@@ -1,1 +1,5 @@
-export const photos = {};
+export const photos = {
+  requestCameraAccess: async () => 'denied',
+  CameraView: () => null,
+  pickPhoto: async () => 'cancelled',
+};

@@ -1,23 +1,11 @@
-import { STARTER_COURSES } from '@golf/core';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { observer } from 'mobx-react-lite';
+import type { CourseDetail } from '@golf/core';
 import { useState, type ReactNode } from 'react';
-import { useAccount } from '../../account/context';
-import { readJson } from '../../api/client';
-import { TRANSIENT_QUERY } from '../../api/query-client';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
-import { LoadingState } from '../../ui/states';
-import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
-import { CourseFormScreen } from './course-form-screen';
-import { useRecentCourses, type PlayableCourse } from './use-recent-courses';
+import type { CardSide } from '../scorecards/read-photo';
+import { ScanScreen } from '../scorecards/scan-screen';
+import { CourseDetailScreen } from './course-detail-screen';
+import { CourseEditor } from './course-editor';
+import { CourseSearchScreen } from './course-search-screen';
+import type { PlayableCourse } from './use-recent-courses';
 
 interface CoursePickerScreenProps {
   overline?: string;
@@ -26,79 +14,60 @@ interface CoursePickerScreenProps {
   onBack(): void;
 }
 
-function CourseSection({
-  title,
-  courses,
-  onPick,
-}: { title: string; courses: PlayableCourse[] } & Pick<CoursePickerScreenProps, 'onPick'>): ReactNode {
-  if (courses.length === 0) return null;
-  return (
-    <Section title={title}>
-      <Panel>
-        {courses.map((course) => (
-          <ListRow
-            key={course.id}
-            title={course.name}
-            subtitle={course.tees.map((tee) => tee.name).join(' · ')}
-            onPress={() => onPick(course)}
-          />
-        ))}
-      </Panel>
-    </Section>
-  );
+/** A scan or editor without a `course` creates a new one. */
+type PickerView =
+  | { name: 'search' }
+  | { name: 'detail'; courseId: string; course?: CourseDetail }
+  | { name: 'scan'; course?: CourseDetail }
+  | { name: 'editor'; course?: CourseDetail; sides?: CardSide[] };
+
+export function CoursePickerScreen({ overline, onPick, onBack }: CoursePickerScreenProps): ReactNode {
+  const [view, setView] = useState<PickerView>({ name: 'search' });
+  const [searchText, setSearchText] = useState('');
+  const showSearch = (): void => setView({ name: 'search' });
+  const pickCourse = ({ id, name, tees }: PlayableCourse): void => onPick({ id, name, tees });
+
+  switch (view.name) {
+    case 'search':
+      return (
+        <CourseSearchScreen
+          overline={overline}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          onPick={pickCourse}
+          onOpen={(courseId, course) => setView({ name: 'detail', courseId, course })}
+          onScan={() => setView({ name: 'scan' })}
+          onTypeCard={() => setView({ name: 'editor' })}
+          onBack={onBack}
+        />
+      );
+    case 'detail':
+      return (
+        <CourseDetailScreen
+          courseId={view.courseId}
+          listedCourse={view.course}
+          onPick={pickCourse}
+          onScan={(course) => setView({ name: 'scan', course })}
+          onBack={showSearch}
+        />
+      );
+    case 'scan':
+      return (
+        <ScanScreen
+          purpose="course"
+          onDone={(sides) => setView({ ...view, name: 'editor', sides })}
+          onBack={showSearch}
+        />
+      );
+    case 'editor':
+      return (
+        <CourseEditor
+          course={view.course}
+          sides={view.sides}
+          defaultName={searchText}
+          onSaved={pickCourse}
+          onBack={showSearch}
+        />
+      );
+  }
 }
-
-export const CoursePickerScreen = observer(function CoursePickerScreen({
-  overline,
-  onPick,
-  onBack,
-}: CoursePickerScreenProps): ReactNode {
-  const { api } = useAccount();
-  const recentCourses = useRecentCourses();
-  const [isTypingCard, setIsTypingCard] = useState(false);
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
-  const isSearching = text !== '';
-  const search = useQuery({
-    ...TRANSIENT_QUERY,
-    queryKey: ['courseSearch', text],
-    queryFn: () => readJson(api.courses.$get({ query: { text } })),
-    enabled: isSearching,
-    placeholderData: keepPreviousData,
-  });
-  if (isTypingCard)
-    return <CourseFormScreen defaultName={typedText} onSaved={onPick} onBack={() => setIsTypingCard(false)} />;
-
-  const starterCourses = STARTER_COURSES.filter((course) => !recentCourses.some((recent) => recent.id === course.id));
-  return (
-    <Screen
-      overline={overline}
-      title="Pick a course"
-      onBack={onBack}
-      footer={<Button label="Type in a card" variant="secondary" icon={Pencil} onPress={() => setIsTypingCard(true)} />}
-    >
-      <TextField
-        label="Search courses"
-        placeholder="Course or town"
-        value={typedText}
-        onChangeText={setTypedText}
-        autoCorrect={false}
-        returnKeyType="search"
-      />
-      {search.isLoading && <LoadingState />}
-      {search.isError && (
-        <Banner message="Search isn’t available right now. These courses work without a connection." />
-      )}
-      {isSearching && search.data && <CourseSection title="Results" courses={search.data.courses} onPick={onPick} />}
-      {isSearching && search.data?.courses.length === 0 && (
-        <Text color="textMuted">No course matches. Check the spelling, or type in its card.</Text>
-      )}
-      {(!isSearching || search.isError) && (
-        <>
-          <CourseSection title="Recent" courses={recentCourses} onPick={onPick} />
-          <CourseSection title="Sample courses" courses={starterCourses} onPick={onPick} />
-        </>
-      )}
-    </Screen>
-  );
-});
