@@ -1,11 +1,10 @@
 import { ApiError, type GuestLinkTarget, type Round, type RoundPlayer } from '@golf/core';
 import type { Knex } from 'knex';
-import { canOpenEventRound } from '../events/round-access';
+import { canScoreEventRound } from '../events/round-access';
 import type { RoundChange } from '../feature';
 import { isFollowCodeValid } from '../follow/follow-codes';
 import { createLinkToken } from '../http/link-token';
 import { reauthorizeSockets } from '../realtime/publish';
-import { requireRoundAccess } from '../rounds/access';
 import { listMemberIds } from '../rounds/members';
 import { getRoundChannel } from '../rounds/save-round';
 import { getStoredRound, lockRound } from '../rounds/storage';
@@ -27,6 +26,11 @@ function listGuestPlayers(round: Round | undefined): RoundPlayer[] {
   return round?.players.filter((player) => player.userId === null) ?? [];
 }
 
+/** A link scores, so an event member who may only watch the round cannot issue one. */
+async function canIssueLinks(db: Knex, round: Round, userId: string): Promise<boolean> {
+  return listMemberIds(round).includes(userId) || canScoreEventRound(db, round, userId);
+}
+
 /** Returns the token of the link that `issuerId` hands to the guest. Each issuer has a token of their own. */
 export function issuePersonalLink(
   { db, clock }: Services,
@@ -35,7 +39,8 @@ export function issuePersonalLink(
 ): Promise<string> {
   return db.transaction(async (trx) => {
     const { round, followCode } = await lockRound(trx, roundId);
-    await requireRoundAccess(trx, round, { type: 'user', userId: issuerId });
+    if (!(await canIssueLinks(trx, round, issuerId)))
+      throw new ApiError('forbidden', 'Only this round’s players and organizers can hand out guest links.');
     if (!listGuestPlayers(round).some((player) => player.id === playerId))
       throw new ApiError('notFound', 'That player isn’t a guest in this round.');
     if (!followCode || !isFollowCodeValid(followCode, clock.now()))
@@ -50,7 +55,7 @@ export function issuePersonalLink(
   });
 }
 
-/** Throws `notFound` unless the link is unexpired and its issuer can still open the round. */
+/** Throws `notFound` unless the link is unexpired and its issuer can still score the round. */
 export async function resolvePersonalLink(
   db: Knex,
   token: string,
@@ -68,8 +73,7 @@ export async function resolvePersonalLink(
   if (!link || !isFollowCodeValid(link, now)) throw createUnknownLinkError();
 
   const { round } = await getStoredRound(db, link.roundId);
-  if (!listMemberIds(round).includes(link.issuerId) && !(await canOpenEventRound(db, round, link.issuerId)))
-    throw createUnknownLinkError();
+  if (!(await canIssueLinks(db, round, link.issuerId))) throw createUnknownLinkError();
   return { ...link, round };
 }
 

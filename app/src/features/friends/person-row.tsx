@@ -1,15 +1,14 @@
 import type { Person } from '@golf/core';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/avatar';
-import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { describePerson } from './describe-person';
+import { RecordSummary } from './record-summary';
 import { RowActions } from './row-actions';
 
 const useStyles = createThemedStyles((colors) => ({
@@ -36,7 +35,7 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
   const styles = useStyles();
   const hasActions = person.type === 'account' && person.relationship !== 'friend';
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row gap="xs" isWrapping style={styles.row}>
       <Touchable
         aria-label={`${person.name}, ${describePerson(person)}`}
         onPress={() => router.push(`/friend/${person.id}`)}
@@ -51,7 +50,7 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
             {describePerson(person)}
           </Text>
         </Column>
-        {!hasActions && <Icon glyph={ChevronRight} color="textMuted" size={18} />}
+        {!hasActions && <RecordSummary opponentId={person.id} />}
       </Touchable>
       {hasActions && <RowActions key={person.id} account={person} />}
     </Row>

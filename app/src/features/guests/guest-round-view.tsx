@@ -85,7 +85,7 @@ export function GuestRoundView({ openRound, token }: { openRound: OpenRound; tok
       }
     >
       <SyncNotices syncedRound={syncedRound} />
-      <RoundReport round={round} result={result} />
+      <RoundReport round={round} result={result} playerId={syncedRound.myPlayerId} />
     </Screen>
   );
 }

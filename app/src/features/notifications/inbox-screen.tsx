@@ -27,6 +27,7 @@ const ICONS_BY_KIND: Record<string, Glyph> = {
   friendAccepted: UserCheck,
   guestClaimed: UserCheck,
   joinRequest: Trophy,
+  eventJoined: Trophy,
   matchFinal: Flag,
   [HANDICAP_REMINDER_KIND]: Gauge,
 };
@@ -35,12 +36,13 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
+  dateRow: { justifyContent: 'space-between' },
   icon: { width: 42, height: 40, alignItems: 'center', justifyContent: 'center' },
 }));
 
@@ -53,16 +55,14 @@ function InboxRow({ item }: { item: InboxItem }): ReactNode {
         <Icon glyph={ICONS_BY_KIND[getNotificationKind(item)] ?? Bell} color={item.isRead ? 'text' : 'onSelected'} />
       </View>
       <Column gap="xxs" isFlexible>
-        <Row>
-          <Column isFlexible>
-            <Text variant="bodyStrong">{item.title}</Text>
-          </Column>
+        <Text variant="bodyStrong">{item.title}</Text>
+        <Text variant="caption">{item.body}</Text>
+        <Row style={styles.dateRow}>
+          <Text variant="label" color="textMuted">
+            {formatDate(item.createdAt)}
+          </Text>
           {!item.isRead && <Tag label="New" tone="sideA" />}
         </Row>
-        <Text variant="caption">{item.body}</Text>
-        <Text variant="caption" color="textMuted">
-          {formatDate(item.createdAt)}
-        </Text>
       </Column>
     </Touchable>
   );

@@ -1,0 +1,27 @@
+import { formatWinRecord } from '@golf/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { countMatches } from '../rivalries/outcomes';
+import { RecordBar } from '../rivalries/record-bar';
+import { useRivalry } from '../rivalries/use-rivalry';
+
+const styles = StyleSheet.create({ summary: { minWidth: 56, marginRight: SPACING.xs } });
+
+/** Ends a row with the user's won-lost-halved record, or with a chevron until there is one. */
+export function RecordSummary({ opponentId }: { opponentId: string }): ReactNode {
+  const record = useRivalry(opponentId).data?.record;
+  if (!record || countMatches(record) === 0) return <Icon glyph={ChevronRight} color="textMuted" size={18} />;
+  return (
+    <Column gap="xxs" style={styles.summary}>
+      <Text variant="figure" isCentered>
+        {formatWinRecord(record)}
+      </Text>
+      <RecordBar record={record} />
+    </Column>
+  );
+}
