@@ -70,6 +70,18 @@ function checkStoredResults(roundsById) {
   }
 }
 
+async function checkStoredStandings({ server, owner, eventId }) {
+  const storedResponse = await owner.get(`/standings/${eventId}`);
+  assert.equal(storedResponse.status, 200);
+  await server.db('event_round_results').where('event_id', eventId).delete();
+  await server.db('event_standings').where('event_id', eventId).delete();
+  assert.deepEqual(
+    storedResponse,
+    await owner.get(`/standings/${eventId}`),
+    'Stored standings differ from recomputed ones',
+  );
+}
+
 function checkSingleOutcome({ op, statuses }, { state, history }) {
   assert.ok(statuses.length === 1 || (statuses.length === 0 && state === null), `An op has the outcomes [${statuses}]`);
   if (op.type !== 'score') return;
@@ -123,6 +135,7 @@ export async function checkInvariants(world) {
   checkRequests(world);
   checkConvergence(world, roundsById);
   checkStoredResults(roundsById);
+  await checkStoredStandings(world);
   for (const traced of tracedOps) checkSingleOutcome(traced, roundsById.get(traced.roundId));
   for (const traced of scoreOps) {
     checkConflictOrder(traced, scoreOps);

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { createMatch } from '@golf/core';
 import { createAccount } from '../../server/test/support/clients';
-import { createRound } from '../../server/test/support/rounds';
+import { addMembers, createEvent, planRound, startPlannedRound } from '../../server/test/support/events';
+import { createOp, sendOps } from '../../server/test/support/rounds';
 import { subscribeToChannel } from '../../server/test/support/sockets';
 import { startTestServer } from '../../server/test/support/test-server';
 import { createRandom } from '../support/random';
@@ -25,11 +26,23 @@ export async function startSimulationServer() {
   return { ...server, clock };
 }
 
-function createMatches(playerIds) {
-  return [
-    createMatch(randomUUID(), 'nassau', [playerIds.slice(0, 2), playerIds.slice(2)]),
-    createMatch(randomUUID(), 'skins', [playerIds]),
-  ];
+/** An event's round, so that the run also moves standings: a team Nassau and skins. */
+async function startSharedRound([owner, ...otherAccounts]) {
+  const event = await addMembers(owner, await createEvent(owner), [...otherAccounts, 'D']);
+  const plannedEvent = await planRound(owner, event, {
+    format: 'nassau',
+    lineups: [
+      [
+        ['A', 'B'],
+        ['C', 'D'],
+      ],
+    ],
+  });
+  const { id, playerIds } = await startPlannedRound(owner, plannedEvent);
+  const { body } = await sendOps(owner, id, [
+    createOp({ type: 'putMatch', match: createMatch(randomUUID(), 'skins', [playerIds]) }),
+  ]);
+  return { id, eventId: event.id, version: body.snapshot.version };
 }
 
 /** Three accounts with a phone each, in one round with a guest, and a fourth account that only borrows phones. */
@@ -41,7 +54,7 @@ export async function createWorld(server, seed) {
     await createAccount(server, 'C'),
   ];
   const [owner] = accounts;
-  const sharedRound = await createRound([...accounts, 'D'], { createMatches });
+  const sharedRound = await startSharedRound(accounts);
   const world = {
     server,
     random,
@@ -49,6 +62,7 @@ export async function createWorld(server, seed) {
     stranger: await createAccount(server, 'S'),
     network: new SimulatedNetwork(),
     sharedRoundId: sharedRound.id,
+    eventId: sharedRound.eventId,
     initialVersion: sharedRound.version,
     socket: await subscribeToChannel(server, `round:${sharedRound.id}`, owner.token),
     savedOps: new Map(),

@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from './banner';
 import { Button, IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -11,7 +12,7 @@ import { createThemedStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING } from './theme'
 interface SheetProps {
   title: string;
   onClose(): void;
-  /** Stops a stray tap outside the sheet from discarding typed text. */
+  /** Makes the sheet ask before closing. Pass whether the form has changed. */
   hasUnsavedInput?: boolean;
   /** Removes the padding, for `ListRow`s. */
   isFlush?: boolean;
@@ -39,6 +40,14 @@ const useStyles = createThemedStyles((colors) => ({
 export function Sheet({ title, onClose, hasUnsavedInput, isFlush, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const requestClose = (): void => (hasUnsavedInput ? setIsAskingToDiscard(true) : onClose());
+  const discardQuestion = isAskingToDiscard && (
+    <Banner message="Close without saving?">
+      <Button label="Keep editing" variant="secondary" isFlexible onPress={() => setIsAskingToDiscard(false)} />
+      <Button label="Discard" variant="danger" isFlexible onPress={onClose} />
+    </Banner>
+  );
   // Without an animation, iOS can present the next sheet in the same frame that dismisses this one.
   return (
     <Modal
@@ -48,16 +57,10 @@ export function Sheet({ title, onClose, hasUnsavedInput, isFlush, footer, childr
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={hasUnsavedInput}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+        <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <Column isFlexible>
@@ -65,7 +68,7 @@ export function Sheet({ title, onClose, hasUnsavedInput, isFlush, footer, childr
                 {title}
               </Text>
             </Column>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label="Close" onPress={requestClose} />
           </Row>
           <ScrollView
             tabIndex={0}
@@ -74,9 +77,9 @@ export function Sheet({ title, onClose, hasUnsavedInput, isFlush, footer, childr
           >
             {children}
           </ScrollView>
-          {footer ? (
+          {discardQuestion || footer ? (
             <Column gap="sm" style={styles.footer}>
-              {footer}
+              {discardQuestion || footer}
             </Column>
           ) : null}
         </View>

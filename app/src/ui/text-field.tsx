@@ -24,6 +24,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: FONTS.body,
     fontSize: 17,
   },
+  multiline: { minHeight: 140, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   focused: { borderColor: colors.sideBText, outlineColor: colors.sideBText, outlineWidth: 1, outlineStyle: 'solid' },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));
@@ -46,7 +47,12 @@ export function TextField({ label, hint, error, onBlur, ...inputProps }: TextFie
         placeholderTextColor={colors.textMuted}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, isFocused && styles.focused, error !== undefined && styles.invalid]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
         {...inputProps}
       />
       {error ? (

@@ -5,3 +5,6 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // Component tests run without a server, as a phone does without a signal.
 globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+globalThis.WebSocket = class {
+  close() {}
+};

@@ -1,4 +1,4 @@
-import { ApiError, LIMITS, type Actor, type Round } from '@golf/core';
+import { ApiError, exceedsFreePlayerLimit, type Actor, type Round } from '@golf/core';
 import type { Knex } from 'knex';
 import { hasSubscription } from '../accounts/subscription';
 import { authorizeEventRound, canOpenEventRound, canScoreEventRound, listEventUserIds } from '../events/round-access';
@@ -7,7 +7,6 @@ import { resolveAddedGuests } from '../guests/round-access';
 import { listMemberIds } from './members';
 
 const NO_ACCESS_MESSAGE = 'You’re not in this round. Ask a player for its invitation link.';
-export const PLAYER_LIMIT_MESSAGE = `Rounds of more than ${LIMITS.freePlayersPerRound} players need Pro.`;
 
 function isParticipant(round: Round, actor: Actor): boolean {
   if (actor.type === 'user') return listMemberIds(round).includes(actor.userId);
@@ -32,7 +31,7 @@ export async function requireRoundEditAccess(db: Knex, round: Round, actor: Acto
 
 /** A large round needs an event, or the subscription of its owner or of the user who adds the player. */
 export async function isPlayerCountAllowed(db: Knex, round: Round, userId: string, now: Date): Promise<boolean> {
-  if (round.players.length <= LIMITS.freePlayersPerRound || round.eventId !== null) return true;
+  if (!exceedsFreePlayerLimit(round)) return true;
   return hasSubscription(db, [round.ownerId ?? userId, userId], now);
 }
 

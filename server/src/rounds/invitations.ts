@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, createRoundPlayer, findSetupError, findUserPlayer, type Round, type RoundPlayer } from '@golf/core';
+import {
+  ApiError,
+  FREE_PLAYER_LIMIT_MESSAGE,
+  createRoundPlayer,
+  findSetupError,
+  findUserPlayer,
+  type Round,
+  type RoundPlayer,
+} from '@golf/core';
 import type { Knex } from 'knex';
 import { getUser } from '../accounts/users';
 import { isFollowCodeValid } from '../follow/follow-codes';
 import { isBlockedFromRound } from '../friends/round-access';
 import type { Services } from '../services';
-import { isPlayerCountAllowed, PLAYER_LIMIT_MESSAGE } from './access';
+import { isPlayerCountAllowed } from './access';
 import { saveRound } from './save-round';
 import { lockRound, type StoredRound } from './storage';
 
@@ -75,7 +83,7 @@ export function acceptInvitation(
     const setupError = findSetupError(round);
     if (setupError) throw new ApiError('conflict', setupError);
     if (!playerId && !(await isPlayerCountAllowed(trx, round, userId, now)))
-      throw new ApiError('subscriptionRequired', PLAYER_LIMIT_MESSAGE);
+      throw new ApiError('subscriptionRequired', FREE_PLAYER_LIMIT_MESSAGE);
     await saveRound(services, trx, previous, round);
     return round.id;
   });

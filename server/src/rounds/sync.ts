@@ -1,34 +1,31 @@
-import { ApiError, applyOp, opSchema } from '@golf/core';
-import type {
-  Actor,
-  Op,
-  OpContext,
-  OpOutcome,
-  OpResult,
-  Round,
-  RoundSnapshot,
-  SyncReply,
-  SyncRequest,
-} from '@golf/core';
+import { ApiError, FREE_PLAYER_LIMIT_MESSAGE, applyOp, opSchema } from '@golf/core';
+import type { Op, OpContext, OpOutcome, OpResult, Round, RoundSnapshot, SyncReply, SyncRequest } from '@golf/core';
 import type { Knex } from 'knex';
+import { detachFromDeletedEvent } from '../events/round-access';
 import { isFollowCodeValid } from '../follow/follow-codes';
 import { describeValidationError } from '../http/validation';
 import type { Services } from '../services';
-import { isPlayerCountAllowed, PLAYER_LIMIT_MESSAGE, requireRoundAccess, authorizeAddedPlayers } from './access';
+import {
+  canEditRound,
+  isPlayerCountAllowed,
+  requireRoundEditAccess,
+  requireRoundAccess,
+  authorizeAddedPlayers,
+} from './access';
 import { findOutcomes, saveOutcomes } from './op-outcomes';
 import { saveRound, type ScoreChange } from './save-round';
 import { createRoundNotFoundError, getStoredRound, lockRound, lockRoundForCreation, type StoredRound } from './storage';
 
 function toSnapshot(
   { round, version, followCode, invitationToken }: StoredRound,
-  actor: Actor,
+  canInvite: boolean,
   now: Date,
 ): RoundSnapshot {
   return {
     round,
     version,
     followCode: followCode && isFollowCodeValid(followCode, now) ? followCode.code : null,
-    invitationToken: actor.type === 'user' ? invitationToken : null,
+    invitationToken: canInvite ? invitationToken : null,
   };
 }
 
@@ -51,14 +48,15 @@ async function applyAuthorizedOp(
   const addsPlayers = round === null || op.type === 'addPlayer';
   if (result.status !== 'applied' || !addsPlayers || actor.type !== 'user') return result;
 
-  if (!(await isPlayerCountAllowed(trx, result.round, actor.userId, now)))
-    return { status: 'refused', reason: PLAYER_LIMIT_MESSAGE };
-  return { status: 'applied', round: await authorizeAddedPlayers(trx, round, result.round, actor.userId, now) };
+  const nextRound = round ? result.round : await detachFromDeletedEvent(trx, result.round);
+  if (!(await isPlayerCountAllowed(trx, nextRound, actor.userId, now)))
+    return { status: 'refused', reason: FREE_PLAYER_LIMIT_MESSAGE };
+  return { status: 'applied', round: await authorizeAddedPlayers(trx, round, nextRound, actor.userId, now) };
 }
 
 /** A round that cannot be created whole is not created at all, so that the phone keeps its entire queue. */
 function throwIfCreationRefused(round: Round | null, reason: string): void {
-  if (reason === PLAYER_LIMIT_MESSAGE) throw new ApiError('subscriptionRequired', reason);
+  if (reason === FREE_PLAYER_LIMIT_MESSAGE) throw new ApiError('subscriptionRequired', reason);
   if (round === null) throw new ApiError('invalid', reason);
 }
 
@@ -79,7 +77,7 @@ async function applyBatch(
   const { roundId, actor } = context;
   const hasCreateOp = request.ops.some((op) => op.type === 'create');
   const previous = hasCreateOp ? await lockRoundForCreation(trx, roundId) : await lockRound(trx, roundId);
-  if (previous) await requireRoundAccess(trx, previous.round, actor);
+  if (previous) await requireRoundEditAccess(trx, previous.round, actor);
 
   const outcomesByOpId = await findOutcomes(
     trx,
@@ -113,7 +111,7 @@ async function applyBatch(
   if (!current) throw createRoundNotFoundError();
   await saveOutcomes(trx, roundId, newOutcomes);
   const outcomes = request.ops.flatMap((op) => outcomesByOpId.get(op.id) ?? []);
-  return { outcomes, snapshot: toSnapshot(current, actor, now), serverTime: now.getTime() };
+  return { outcomes, snapshot: toSnapshot(current, actor.type === 'user', now), serverTime: now.getTime() };
 }
 
 /** Applies a batch of ops and their acknowledgements in one transaction. An empty batch only reads. */
@@ -123,5 +121,7 @@ export async function syncRound(services: Services, context: OpContext, request:
 
   const storedRound = await getStoredRound(services.db, context.roundId);
   await requireRoundAccess(services.db, storedRound.round, context.actor);
-  return { outcomes: [], snapshot: toSnapshot(storedRound, context.actor, now), serverTime: now.getTime() };
+  const canInvite =
+    context.actor.type === 'user' && (await canEditRound(services.db, storedRound.round, context.actor));
+  return { outcomes: [], snapshot: toSnapshot(storedRound, canInvite, now), serverTime: now.getTime() };
 }
