@@ -26,7 +26,10 @@ export function createPlanningEvent({ teamSizes, formats, type = 'trip', sideSiz
     members,
   };
   const details = createFirstPlanDetails(event, STARTER_COURSES[0], '2027-05-01');
-  const rounds = createWeeklyPlans(details, formats.length, randomUUID).map((plan, index) => ({
+  const rounds = createWeeklyPlans(
+    details,
+    formats.map(() => randomUUID()),
+  ).map((plan, index) => ({
     ...plan,
     format: formats[index],
     sideSize,

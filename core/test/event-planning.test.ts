@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   balanceTeams,
+  bonusesTextSchema,
   changePlanDetails,
   createPlannedRoundSetup,
   findPlanError,
@@ -145,5 +146,22 @@ describe('a pasted list of players', () => {
     [' \n', /^Enter a name/],
   ])('%j is refused with %s', (text, message) => {
     expect(rosterTextSchema.safeParse(text).error.issues[0].message).toMatch(message);
+  });
+});
+
+describe('typed bonuses', () => {
+  test.each([
+    ['5, 3, 1', [5, 3, 1]],
+    ['5,3,1', [5, 3, 1]],
+    [' 2.5 1; .5 ', [2.5, 1, 0.5]],
+    ['', []],
+  ])('%j is %j', (text, expected) => expect(bonusesTextSchema.parse(text)).toEqual(expected));
+
+  test.each([
+    ['5 2,5', /write a half with a point/],
+    ['five', /as numbers/],
+    ['5000', /from 0 to 1000/],
+  ])('%j is refused with %s', (text, message) => {
+    expect(bonusesTextSchema.safeParse(text).error.issues[0].message).toMatch(message);
   });
 });

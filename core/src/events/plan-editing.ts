@@ -1,5 +1,6 @@
 import { PLAYERS_PER_GROUP } from '../limits';
 import { createMatch, isRankedMatch } from '../rounds/match';
+import type { PlayerCandidate } from '../rounds/new-player';
 import { findPlayableFormat, hasSides } from './event-formats';
 import { listPlayingMemberIds, type Matchup, type PlannedGroup, type RoundPlan } from './planned-round';
 
@@ -61,6 +62,16 @@ export function removePlanMember(plan: RoundPlan, memberId: string, createId: Id
 export function markMemberAbsent(plan: RoundPlan, memberId: string, createId: IdFactory): RoundPlan {
   const planWithoutMember = removePlanMember(plan, memberId, createId);
   return { ...planWithoutMember, absentMemberIds: [...planWithoutMember.absentMemberIds, memberId] };
+}
+
+/** Lets `person` play for the member, or the member play again when it is null. Either way the member is not absent. */
+export function setSubstitute(plan: RoundPlan, memberId: string, person: PlayerCandidate | null): RoundPlan {
+  const otherSubstitutes = plan.substitutes.filter((substitute) => substitute.memberId !== memberId);
+  return {
+    ...plan,
+    absentMemberIds: plan.absentMemberIds.filter((id) => id !== memberId),
+    substitutes: person ? [...otherSubstitutes, { ...person, memberId }] : otherSubstitutes,
+  };
 }
 
 /** Moves members into the group at `groupIndex`. An index past the last group opens a new group. */

@@ -90,6 +90,15 @@ export function listPlayingMemberIds(plan: Pick<RoundPlan, 'groups'>): string[] 
   return plan.groups.flatMap((group) => group.memberIds);
 }
 
+/** Returns -1 when the member is in no group. */
+export function findGroupIndex(plan: RoundPlan, memberId: string): number {
+  return plan.groups.findIndex((group) => group.memberIds.includes(memberId));
+}
+
+export function findSubstitute(plan: RoundPlan, memberId: string): Substitute | undefined {
+  return plan.substitutes.find((substitute) => substitute.memberId === memberId);
+}
+
 /** Returns HH:MM, or null when the round has no tee times. */
 export function getTeeTime(plan: RoundPlan, groupIndex: number): string | null {
   const ownTeeTime = plan.groups[groupIndex]?.teeTime ?? null;

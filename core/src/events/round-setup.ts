@@ -1,6 +1,6 @@
 import type { Round, RoundPlayer, RoundSetup } from '../rounds/round';
 import { getEventMember, type EventMember, type GolfEvent } from './event';
-import { createPlannedMatch, type RoundPlan } from './planned-round';
+import { createPlannedMatch, findSubstitute, listPlayingMemberIds, type RoundPlan } from './planned-round';
 
 type Person = Pick<RoundPlayer, 'name' | 'handicapIndex' | 'userId' | 'guestId'>;
 type PersonIds = Pick<Person, 'userId' | 'guestId'>;
@@ -14,9 +14,17 @@ export function isSamePerson(first: PersonIds, second: PersonIds): boolean {
 
 /** Returns who plays for the member with `memberId`: their substitute, or the member. */
 export function getPlannedPerson(event: Pick<GolfEvent, 'members'>, plan: RoundPlan, memberId: string): Person {
-  const { name, handicapIndex, userId, guestId } =
-    plan.substitutes.find((substitute) => substitute.memberId === memberId) ?? getEventMember(event, memberId);
+  const { name, handicapIndex, userId, guestId } = findSubstitute(plan, memberId) ?? getEventMember(event, memberId);
   return { name, handicapIndex, userId, guestId };
+}
+
+/** Returns the player id under which the user plays in `plan`, as a member or as a substitute. */
+export function findPlannedPlayerId(
+  event: Pick<GolfEvent, 'members'>,
+  plan: RoundPlan,
+  userId: string,
+): string | undefined {
+  return listPlayingMemberIds(plan).find((memberId) => getPlannedPerson(event, plan, memberId).userId === userId);
 }
 
 /**

@@ -4,7 +4,7 @@ import { createPlayingOrder } from '../rounds/round';
 import type { GolfEvent } from './event';
 import { getSideSize, hasSides, listEventFormats } from './event-formats';
 import { normalizePlan, type IdFactory } from './plan-editing';
-import type { RoundPlan } from './planned-round';
+import type { PlannedRound, RoundPlan } from './planned-round';
 
 const DAY_MS = 24 * 60 * 60_000;
 const DAYS_PER_WEEK = 7;
@@ -55,15 +55,10 @@ export function listWeeklyDates(firstDate: string, weekCount: number): string[] 
   return createRange(0, weekCount - 1).map((weekIndex) => addDaysToDate(firstDate, weekIndex * DAYS_PER_WEEK));
 }
 
-/** Returns `weekCount` unsaved plans, a week apart, with nobody in them yet. */
-export function createWeeklyPlans(details: PlanDetails, weekCount: number, createId: IdFactory): RoundPlan[] {
-  return listWeeklyDates(details.date, weekCount).map((date) => ({
-    ...details,
-    ...EMPTY_LINEUP,
-    id: createId(),
-    revision: 0,
-    date,
-  }));
+/** Returns an unsaved plan for each of `planIds`, a week apart, with nobody in them yet. */
+export function createWeeklyPlans(details: PlanDetails, planIds: string[]): RoundPlan[] {
+  const dates = listWeeklyDates(details.date, planIds.length);
+  return planIds.map((id, index) => ({ ...details, ...EMPTY_LINEUP, id, revision: 0, date: getItem(dates, index) }));
 }
 
 /** True when the matchups made for `plan` also suit `changedPlan`, as best-ball pairs suit alternate shot. */
@@ -82,4 +77,10 @@ export function changePlanDetails(plan: RoundPlan, changes: Partial<PlanDetails>
 /** Returns "Round 2" on a trip and "Week 2" in a season. */
 export function getPlannedRoundTitle(event: Pick<GolfEvent, 'type' | 'rounds'>, planId: string): string {
   return `${event.type === 'season' ? 'Week' : 'Round'} ${event.rounds.findIndex(({ id }) => id === planId) + 1}`;
+}
+
+/** Returns the round to play next: today's or a later one, or else one that is still live. */
+export function findNextRound(event: Pick<GolfEvent, 'rounds'>, today: string): PlannedRound | undefined {
+  const openRounds = event.rounds.filter((plan) => !plan.isSkipped && plan.roundStatus !== 'final');
+  return openRounds.find((plan) => plan.date >= today) ?? openRounds.find((plan) => plan.roundStatus !== null);
 }

@@ -6,7 +6,7 @@ import { EVENT_LIMITS } from './limits';
 const POINTS_MESSAGE = `Points run from 0 to ${EVENT_LIMITS.points}, with at most two decimals.`;
 const BEST_N_MESSAGE = `Count from 1 to ${EVENT_LIMITS.rounds} rounds.`;
 
-export const eventPointsSchema = z
+const eventPointsSchema = z
   .number()
   .min(0, POINTS_MESSAGE)
   .max(EVENT_LIMITS.points, POINTS_MESSAGE)
@@ -30,6 +30,18 @@ export const eventSettingsSchema = z
     error: 'A half can’t be worth more than a win.',
     path: ['halvePts'],
   });
+
+/** Typed bonuses: "5, 3, 1", "5,3,1", "5 3 1" or "2.5; 1". A lone "2,5" could be one bonus or two, so it is refused. */
+export const bonusesTextSchema = z
+  .string()
+  .refine(
+    (text) => !/(^|[\s;])\d+,\d+,?($|[\s;])/.test(text),
+    'Put a space after each comma, and write a half with a point, like 5, 2.5, 1.',
+  )
+  .transform((text) => text.split(/[\s,;]+/).filter((token) => token !== ''))
+  .refine((tokens) => tokens.every((token) => /^\d*\.?\d+$/.test(token)), 'List the bonuses as numbers, like 5, 3, 1.')
+  .transform((tokens) => tokens.map(Number))
+  .refine((bonuses) => bonuses.every((bonus) => eventPointsSchema.safeParse(bonus).success), POINTS_MESSAGE);
 
 export type EventSettings = z.infer<typeof eventSettingsSchema>;
 export type EventType = EventSettings['type'];

@@ -1,5 +1,11 @@
-import { ApiError, findUserMember, isOrganizer, listCurrentMembers } from '@golf/core';
-import type { EventMember, GolfEvent } from '@golf/core';
+import {
+  ApiError,
+  findUserMember,
+  isOrganizer,
+  listCurrentMembers,
+  type EventMember,
+  type GolfEvent,
+} from '@golf/core';
 import type { Knex } from 'knex';
 import { requireSubscription } from '../accounts/subscription';
 

@@ -1,5 +1,11 @@
-import { ANONYMOUS_PLAYER_NAME, ApiError, findPlanError, findUserMember, listCurrentMembers } from '@golf/core';
-import type { Substitute } from '@golf/core';
+import {
+  ANONYMOUS_PLAYER_NAME,
+  ApiError,
+  findPlanError,
+  findUserMember,
+  listCurrentMembers,
+  type Substitute,
+} from '@golf/core';
 import type { Knex } from 'knex';
 import type { Services } from '../services';
 import { changeEventInTransaction, type EventChange } from './change-event';

@@ -2,6 +2,7 @@ import { isEventFinished, type GolfEvent } from '@golf/core';
 import type { Knex } from 'knex';
 import { saveFollowCode } from '../follow/follow-codes';
 import type { Services } from '../services';
+import { queueStandingsRefresh } from '../standings/queue-refresh';
 import { requireEventOrganizer, requireEventSubscription } from './access';
 import { publishEventChange } from './channel';
 import { findEvent, lockEvent } from './storage';
@@ -45,6 +46,7 @@ export async function changeEventInTransaction(
   await trx('rounds').where('event_id', eventId).orderBy('id').forNoKeyUpdate().select('id');
   await applyChange({ services, trx, userId, event: await lockEvent(trx, eventId, now) });
   await announceEventChange(trx, eventId, now);
+  await queueStandingsRefresh(trx, eventId);
 }
 
 export function changeEvent(

@@ -1,6 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ApiError, EVENT_LIMITS, eventSettingsSchema, isOrganizer } from '@golf/core';
-import type { EventDetail, EventSettings, EventTeam } from '@golf/core';
+import {
+  ApiError,
+  EVENT_LIMITS,
+  eventSettingsSchema,
+  isOrganizer,
+  type EventDetail,
+  type EventSettings,
+  type EventTeam,
+} from '@golf/core';
 import { hasSubscription, requireSubscription } from '../accounts/subscription';
 import { deleteFollowCode, saveFollowCode } from '../follow/follow-codes';
 import { createLinkToken } from '../http/link-token';

@@ -1,5 +1,13 @@
-import { ApiError, findUserMember, findUserPlayer, listCurrentMembers } from '@golf/core';
-import type { EventInvitation, EventMember, GolfEvent, JoinDecision } from '@golf/core';
+import {
+  ApiError,
+  findUserMember,
+  findUserPlayer,
+  listCurrentMembers,
+  type EventInvitation,
+  type EventMember,
+  type GolfEvent,
+  type JoinDecision,
+} from '@golf/core';
 import type { Knex } from 'knex';
 import { hasBlock } from '../friends/blocks';
 import { saveRound } from '../rounds/save-round';

@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, EVENT_LIMITS, getPlannedRoundTitle, listPlayingMemberIds, MEMBER_LIMIT_MESSAGE } from '@golf/core';
-import type { EventMember, GolfEvent, MemberUpdate, NewMember } from '@golf/core';
+import {
+  ApiError,
+  EVENT_LIMITS,
+  getPlannedRoundTitle,
+  listPlayingMemberIds,
+  MEMBER_LIMIT_MESSAGE,
+  type EventMember,
+  type GolfEvent,
+  type MemberUpdate,
+  type NewMember,
+} from '@golf/core';
 import { getUser } from '../accounts/users';
 import { isUniqueViolation } from '../database/connection';
 import { createNotification } from '../notifications/create-notification';

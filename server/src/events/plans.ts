@@ -19,6 +19,8 @@ import { requirePlanningAccess, type EventChange } from './change-event';
 import { authorizePeople } from './people';
 import { listStartedRoundIds } from './storage';
 
+const REMOVED_PLAN_MESSAGE = 'That round is no longer part of the event.';
+
 /** Stores `plan` under its next revision, with no checks. */
 export async function writePlan(trx: Knex, eventId: string, plan: RoundPlan): Promise<void> {
   const { id, revision, date, isSkipped, ...fields } = roundPlanSchema.parse(plan);
@@ -29,7 +31,7 @@ export async function writePlan(trx: Knex, eventId: string, plan: RoundPlan): Pr
     .merge(columns)
     .where({ 'event_rounds.event_id': eventId, 'event_rounds.is_removed': false })
     .returning('id');
-  if (savedRows.length === 0) throw new ApiError('conflict', 'That round is no longer part of the event.');
+  if (savedRows.length === 0) throw new ApiError('conflict', REMOVED_PLAN_MESSAGE);
 }
 
 function requireUnstartedPlan(event: GolfEvent, plan: PlannedRound): void {
@@ -48,6 +50,8 @@ async function savePlan(change: EventChange, plan: RoundPlan): Promise<void> {
       const title = getPlannedRoundTitle(event, plan.id);
       throw new ApiError('conflict', `${title} was just changed on another phone. Check it and try again.`);
     }
+  } else if (plan.revision !== 0) {
+    throw new ApiError('conflict', REMOVED_PLAN_MESSAGE);
   }
   const planError = findPlanError(event, plan);
   if (planError) throw new ApiError('invalid', planError);

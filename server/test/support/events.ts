@@ -6,6 +6,7 @@ import {
   generateMatchups,
   TEAM_COLORS,
 } from '@golf/core';
+import { createAccount } from './clients';
 import { createOp, NEUTRAL_COURSE, sendOps } from './rounds';
 
 export const EVENT_SETTINGS = {
@@ -69,7 +70,7 @@ export async function createTeams(organizer, event, memberNamesByTeamName) {
 /** Returns an unsaved plan. `lineups` lists each match's sides by member name, like `[[['Alex'], ['Sam']]]`. */
 export function createPlan(event, { lineups = [], course = NEUTRAL_COURSE, ...overrides } = {}) {
   const details = createFirstPlanDetails(event, course, new Date().toISOString().slice(0, 10));
-  const plan = { ...createWeeklyPlans(details, 1, randomUUID)[0], ...overrides };
+  const plan = { ...createWeeklyPlans(details, [randomUUID()])[0], ...overrides };
   const matchups = lineups.map((sides) => ({
     id: randomUUID(),
     format: plan.format,
@@ -97,4 +98,12 @@ export function sendStartOp(account, event, plan = event.rounds.at(-1)) {
 export async function startPlannedRound(account, event, plan = event.rounds.at(-1)) {
   const { snapshot } = await readBody(sendStartOp(account, event, plan));
   return { id: plan.roundId, playerIds: snapshot.round.players.map((player) => player.id), ...snapshot };
+}
+
+/** Creates an event that Alex organizes, with the account Sam, the guest Kit and a planned singles match of Sam against Kit. */
+export async function createPlannedEvent(server, settings = {}) {
+  const alex = await createAccount(server, 'Alex', { isPro: true });
+  const sam = await createAccount(server, 'Sam', { handicapIndex: 9 });
+  const event = await addMembers(alex, await createEvent(alex, settings), [sam, 'Kit']);
+  return { alex, sam, event: await planRound(alex, event, { lineups: [[['Sam'], ['Kit']]] }) };
 }

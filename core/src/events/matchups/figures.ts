@@ -23,6 +23,8 @@ export interface MatchupFigures {
   /** Each time that two members are partners after their first time. */
   repeatedPartnerCount: number;
   repeatedOpponentCount: number;
+  /** The most times that any two members are opponents. */
+  maxMeetingCount: number;
   /** Null when no match has sides. */
   handicapGap: { mean: number; max: number } | null;
 }
@@ -53,8 +55,11 @@ export function getPairKey([firstId, secondId]: Pair<string>): string {
   return firstId < secondId ? `${firstId} ${secondId}` : `${secondId} ${firstId}`;
 }
 
-function countRepeats(pairs: Pair<string>[]): number {
-  return pairs.length - new Set(pairs.map(getPairKey)).size;
+/** Returns how often each distinct pair occurs. */
+function countPairs(pairs: Pair<string>[]): number[] {
+  const countsByKey = new Map<string, number>();
+  for (const key of pairs.map(getPairKey)) countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+  return [...countsByKey.values()];
 }
 
 /** Returns the difference between the highest and the lowest of the sides' mean handicap indexes. */
@@ -70,9 +75,12 @@ export function measureMatchups(event: GolfEvent): MatchupFigures {
   const gaps = plans
     .filter((plan) => hasSides(plan.format))
     .flatMap((plan) => plan.matchups.map((matchup) => getHandicapGap(event, plan, matchup)));
+  const partnerCounts = countPairs(meetings.flatMap(({ partners }) => partners));
+  const opponentCounts = countPairs(meetings.flatMap(({ opponents }) => opponents));
   return {
-    repeatedPartnerCount: countRepeats(meetings.flatMap(({ partners }) => partners)),
-    repeatedOpponentCount: countRepeats(meetings.flatMap(({ opponents }) => opponents)),
+    repeatedPartnerCount: sumNumbers(partnerCounts) - partnerCounts.length,
+    repeatedOpponentCount: sumNumbers(opponentCounts) - opponentCounts.length,
+    maxMeetingCount: Math.max(0, ...opponentCounts),
     handicapGap: gaps.length > 0 ? { mean: sumNumbers(gaps) / gaps.length, max: Math.max(...gaps) } : null,
   };
 }

@@ -1,0 +1,94 @@
+import { findGenerationError, formatCount, isAwaitingStart, measureMatchups } from '@golf/core';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useMemo, type ReactNode } from 'react';
+import { Button } from '../../../ui/button';
+import { Column, Panel, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { createThemedStyles } from '../../../ui/theme';
+import type { EventProps } from '../event-gate';
+import { usePlanEditor } from './use-plan-editor';
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { backgroundColor: colors.bandRaised },
+  figures: { alignItems: 'flex-start' },
+}));
+
+function Figure({ label, value }: { label: string; value: string | number }): ReactNode {
+  return (
+    <Column gap="xxs" isFlexible accessible role="group" aria-label={`${label}: ${value}`}>
+      <Text variant="display" color="onBand">
+        {value}
+      </Text>
+      <Text variant="label" color="onBandMuted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+/** The figures of the whole event's matchups. `children` go under them. */
+export function MatchupFiguresPanel({ event, children }: EventProps & { children?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { repeatedPartnerCount, repeatedOpponentCount, maxMeetingCount, handicapGap } = useMemo(
+    () => measureMatchups(event),
+    [event],
+  );
+  const meetingText = `Nobody faces the same opponent more than ${maxMeetingCount === 1 ? 'once' : `${maxMeetingCount} times`}.`;
+  return (
+    <Panel isPadded style={styles.panel}>
+      <Text variant="label" color="accent" role="heading" aria-level={2}>
+        Matchups across the {event.type}
+      </Text>
+      {maxMeetingCount === 0 ? (
+        <Text color="onBand">
+          One tap fills every round, mixing partners and opponents and keeping handicaps close. You can change any of
+          it.
+        </Text>
+      ) : (
+        <>
+          <Row style={styles.figures}>
+            {handicapGap && <Figure label="Repeated partners" value={repeatedPartnerCount} />}
+            <Figure label="Repeated opponents" value={repeatedOpponentCount} />
+            {handicapGap && <Figure label="Average index gap" value={handicapGap.mean.toFixed(1)} />}
+          </Row>
+          <Text variant="caption" color="onBandMuted">
+            {meetingText}
+            {handicapGap && ` The widest gap is ${handicapGap.max.toFixed(1)}.`}
+          </Text>
+        </>
+      )}
+      {children}
+    </Panel>
+  );
+}
+
+/** Fills the rounds that have no matchups, which keeps any set by hand. With none to fill, it redoes all unstarted rounds. */
+export function MatchupPanel({ event }: EventProps): ReactNode {
+  const { generatePlans, isBusy } = usePlanEditor(event);
+  const openPlans = event.rounds.filter(isAwaitingStart);
+  const emptyPlans = openPlans.filter((plan) => plan.groups.length === 0);
+  const generationError = findGenerationError(event);
+  if (openPlans.length === 0) return null;
+
+  let label = 'Generate matchups';
+  if (emptyPlans.length === 0) label = 'Generate again';
+  else if (emptyPlans.length < openPlans.length) label = `Fill ${formatCount(emptyPlans.length, 'empty round')}`;
+  const planIds = (emptyPlans.length > 0 ? emptyPlans : openPlans).map((plan) => plan.id);
+  return (
+    <MatchupFiguresPanel event={event}>
+      {generationError === null ? (
+        <Button
+          label={label}
+          variant={emptyPlans.length === openPlans.length ? 'primary' : 'secondary'}
+          icon={Shuffle}
+          isBusy={isBusy}
+          onPress={() => generatePlans(planIds)}
+        />
+      ) : (
+        <Text variant="bodyStrong" color="accent">
+          {generationError}
+        </Text>
+      )}
+    </MatchupFiguresPanel>
+  );
+}

@@ -1,0 +1,130 @@
+import {
+  getTeeTime,
+  hasSides,
+  isSamePerson,
+  listCurrentMembers,
+  listPlayingMemberIds,
+  type EventMember,
+  type PlannedGroup,
+} from '@golf/core';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatTime } from '../../../ui/format-time';
+import { Icon } from '../../../ui/icon';
+import { Column, Panel } from '../../../ui/layout';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
+import type { PlanProps } from '../event-gate';
+import { MatchupCard, TeeSheetCell, type TeeSheetActions } from './matchup-card';
+import { PlannedPlayerRow } from './planned-player-row';
+
+interface TeeSheetProps extends PlanProps {
+  /** Omit for a read-only sheet. */
+  actions?: TeeSheetActions;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+}));
+
+function GroupPanel({
+  group,
+  groupIndex,
+  ...props
+}: TeeSheetProps & { group: PlannedGroup; groupIndex: number }): ReactNode {
+  const styles = useStyles();
+  const { event, plan, actions } = props;
+  const teeTime = getTeeTime(plan, groupIndex);
+  const groupName = `Group ${groupIndex + 1}`;
+  const allMatchups = hasSides(plan.format) ? plan.matchups : [];
+  // A match that spans groups is shown once, under the group of its first player.
+  const matchups = allMatchups.filter(({ sides }) => group.memberIds.some((id) => id === sides[0]?.[0]));
+  const shownIds = matchups.flatMap(({ sides }) => sides.flat());
+  const isUnmatched = (memberId: string): boolean =>
+    !plan.matchups.some(({ sides }) => sides.flat().includes(memberId));
+  return (
+    <Panel role="group" aria-label={groupName}>
+      <TeeSheetCell
+        label={`${groupName} tee time: ${teeTime === null ? 'none' : formatTime(teeTime)}`}
+        style={styles.header}
+        onPress={actions && (() => actions.onSelectGroup(groupIndex))}
+      >
+        <Column isFlexible>
+          <Text variant="label" color="textMuted">
+            {groupName}
+          </Text>
+        </Column>
+        {actions && <Icon glyph={Clock} color="textMuted" size={18} />}
+        {teeTime !== null && <Text variant="title">{formatTime(teeTime)}</Text>}
+      </TeeSheetCell>
+      {matchups.map((matchup) => (
+        <MatchupCard key={matchup.id} {...props} matchup={matchup} groupIndex={groupIndex} />
+      ))}
+      {group.memberIds
+        .filter((memberId) => !shownIds.includes(memberId))
+        .map((memberId) => (
+          <PlannedPlayerRow
+            key={memberId}
+            event={event}
+            plan={plan}
+            memberId={memberId}
+            note={isUnmatched(memberId) ? 'No match' : undefined}
+            onSelect={actions?.onSelectPlayer}
+          />
+        ))}
+    </Panel>
+  );
+}
+
+export function TeeSheet(props: TeeSheetProps): ReactNode {
+  const { event, plan, actions } = props;
+  const playingIds = listPlayingMemberIds(plan);
+  const ungroupedMembers = listCurrentMembers(event).filter((member) => !playingIds.includes(member.id));
+  const describeUngroupedMember = (member: EventMember): string | undefined => {
+    if (plan.absentMemberIds.includes(member.id)) return 'Can’t play';
+    if (plan.substitutes.some((substitute) => isSamePerson(substitute, member))) return 'Playing as a substitute';
+    return plan.groups.length > 0 ? 'Bye' : undefined;
+  };
+  return (
+    <>
+      {plan.groups.length > 0 && (
+        <Section title="Tee sheet">
+          {actions && (
+            <Text variant="caption" color="textMuted">
+              Tap a player, a match’s “v” or a tee time to change it.
+            </Text>
+          )}
+          {plan.groups.map((group, groupIndex) => (
+            <GroupPanel key={groupIndex} {...props} group={group} groupIndex={groupIndex} />
+          ))}
+        </Section>
+      )}
+      {ungroupedMembers.length > 0 && (
+        <Section title={plan.groups.length > 0 ? 'Not playing' : 'Players'}>
+          <Panel>
+            {ungroupedMembers.map((member) => (
+              <PlannedPlayerRow
+                key={member.id}
+                event={event}
+                plan={plan}
+                memberId={member.id}
+                note={describeUngroupedMember(member)}
+                onSelect={actions?.onSelectPlayer}
+              />
+            ))}
+          </Panel>
+        </Section>
+      )}
+    </>
+  );
+}

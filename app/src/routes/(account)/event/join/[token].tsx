@@ -1,0 +1,1 @@
+export { EventInvitationScreen as default } from '../../../../features/events/invitation-screen';
