@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { purchases as browserPurchases } from '../browser/purchases';
 import { NetworkError } from '../src/api/errors';
@@ -21,7 +21,7 @@ test('the Paywall shows the store’s price and the trial terms', async () => {
 test('starting the trial returns to Profile with the Pro plan', async () => {
   renderApp(createTestServices(createTestUser()), '/profile');
   await pressControl('Get Pro');
-  await pressControl('Start 7-day free trial');
+  fireEvent.press(await screen.findByRole('button', { name: 'Start 7-day free trial' }));
   expect(await screen.findByText('Pro plan')).toBeOnTheScreen();
 });
 

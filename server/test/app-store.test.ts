@@ -157,7 +157,7 @@ describe('account binding', () => {
 
   test('the subscription of a deleted account can be restored on a new one', async () => {
     const { account, transaction } = await createSubscriber();
-    await server.db('users').where('id', account.id).delete();
+    await account.post('/profile/deletion', { confirmation: 'DELETE' });
     const { body } = await submitTransaction(await createAccount(server, 'Alex'), transaction);
     expect(body.isPro).toBe(true);
   });

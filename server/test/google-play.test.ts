@@ -79,6 +79,10 @@ describe('purchases', () => {
     expect((await submitToken(await createAccount(server, 'Alex'), 'unknown')).status).toBe(400);
   });
 
+  test('a token too long for a URL is refused', async () => {
+    expect((await submitToken(await createAccount(server, 'Alex'), 'x'.repeat(19_000))).status).toBe(400);
+  });
+
   test('a purchase of another product is refused', async () => {
     const { response } = await createSubscriber({ lineItem: { productId: 'other' } });
     expect(response.status).toBe(400);

@@ -10,6 +10,8 @@ const ASSERTION_LIFETIME_SECONDS = 300;
 const TOKEN_EXPIRY_MARGIN_SECONDS = 60;
 /** A malformed token, an unknown one, and one that expired too long ago. */
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+/** Far above a real token's length, and below the length at which a URL is refused. */
+const MAX_TOKEN_LENGTH = 4096;
 
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string(), token_uri: z.url() });
 const accessTokenSchema = z.object({ access_token: z.string(), expires_in: z.number() });
@@ -79,6 +81,7 @@ export function createPlayApi({ apiUrl, packageName, serviceAccountJson, clock }
   const purchasesUrl = new URL(`/androidpublisher/v3/applications/${packageName}/purchases`, apiUrl).href;
   return {
     async findPurchase(purchaseToken) {
+      if (purchaseToken.length > MAX_TOKEN_LENGTH) return null;
       const url = `${purchasesUrl}/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`;
       const headers = { authorization: `Bearer ${await getAccessToken()}` };
       try {

@@ -13,11 +13,11 @@ import { ListRow } from '../../ui/list-row';
 import { SlantedFill } from '../../ui/tag';
 
 const PAID_FEATURES = [
-  { icon: Trophy, title: 'Trips and seasons', subtitle: 'Teams, live standings and a TV board' },
-  { icon: Medal, title: 'The Points Race', subtitle: 'Best rounds count, with finishing bonuses' },
-  { icon: Wallet, title: 'Trip expenses', subtitle: 'Who paid, who owes and how to settle' },
-  { icon: BookOpen, title: 'Stories', subtitle: 'Every comeback and collapse, written up' },
-  { icon: ScanLine, title: 'Scorecard uploads', subtitle: 'A photo of the card becomes a result' },
+  { icon: Trophy, title: 'Trips and seasons', subtitle: 'Teams, standings and a TV board' },
+  { icon: Medal, title: 'The Points Race', subtitle: 'Your best rounds, plus bonuses' },
+  { icon: Wallet, title: 'Trip expenses', subtitle: 'Who paid, and how to settle up' },
+  { icon: BookOpen, title: 'Stories', subtitle: 'Every comeback, written up' },
+  { icon: ScanLine, title: 'Scorecard uploads', subtitle: 'From a photo to a result' },
   { icon: Users, title: 'Big groups', subtitle: `More than ${LIMITS.freePlayersPerRound} players in one round` },
 ];
 

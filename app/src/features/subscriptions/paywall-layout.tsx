@@ -22,7 +22,7 @@ export function PaywallLayout({ footer, children }: { footer: ReactNode; childre
           <Text variant="display" color="onBand">
             Play for the cup
           </Text>
-          <Text color="onBandMuted">One subscription covers everyone in your events. Scoring is always free.</Text>
+          <Text color="onBandMuted">One subscription covers everyone in your events.</Text>
         </Column>
         <TrophyArt size={112} />
       </Row>

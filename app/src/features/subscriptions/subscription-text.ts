@@ -31,7 +31,7 @@ export function describeRenewalTerms({ storeName, trialPeriod }: Offer): string 
 }
 
 export function describeStatus({ isPro, proExpiresAt, subscription }: EntitlementStatus): string {
-  if (!proExpiresAt) return 'Pro adds trips, seasons, stories and more.';
+  if (!proExpiresAt) return 'Scoring is always free. Pro adds trips, seasons, stories and more.';
   const date = formatDate(proExpiresAt);
   if (!isPro) return `Pro ended ${date}. Everything you made with it is still here.`;
   if (!subscription) return `Active until ${date}.`;
