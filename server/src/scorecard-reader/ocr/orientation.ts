@@ -1,0 +1,49 @@
+import { sumNumbers } from '@golf/core';
+import { type Box, createBoxMapping } from '../imaging/geometry';
+import type { Raster } from '../imaging/raster';
+import { decodeCharacters, recognizeRegion } from './recognition';
+
+const QUARTER_TURN = Math.PI / 2;
+const SAMPLE_COUNT = 20;
+const MAX_SAMPLE_ASPECT_RATIO = 4;
+const LEGIBLE_PROBABILITY = 0.9;
+
+/** Returns the length-weighted mean direction of `boxes`, modulo a quarter turn. */
+function getTilt(boxes: Box[]): number {
+  const sine = sumNumbers(boxes.map(({ angle, width }) => width * Math.sin(4 * angle)));
+  const cosine = sumNumbers(boxes.map(({ angle, width }) => width * Math.cos(4 * angle)));
+  return Math.atan2(sine, cosine) / 4;
+}
+
+async function countLegibleCharacters(photo: Raster, boxes: Box[], angle: number): Promise<number> {
+  let count = 0;
+  for (const box of boxes) {
+    const alignment = Math.cos(box.angle - angle);
+    if (Math.abs(alignment) < Math.SQRT1_2) continue;
+    const region = createBoxMapping({
+      ...box,
+      width: Math.min(box.width, box.height * MAX_SAMPLE_ASPECT_RATIO),
+      angle: alignment > 0 ? box.angle : box.angle + Math.PI,
+    });
+    const characters = decodeCharacters(await recognizeRegion(photo, region));
+    count += characters.filter(({ text, probability }) => /\w/.test(text) && probability > LEGIBLE_PROBABILITY).length;
+  }
+  return count;
+}
+
+/** Returns the directions, in radians, in which the text of `textBoxes` is legible, the most legible first. */
+export async function rankTextAngles(photo: Raster, textBoxes: Box[]): Promise<number[]> {
+  const orientedBoxes = textBoxes.filter(({ angle, width, height }) => angle !== 0 || width > 2 * height);
+  const sampleInterval = Math.ceil(orientedBoxes.length / SAMPLE_COUNT);
+  const samples = orientedBoxes.filter((_, index) => index % sampleInterval === 0);
+  const tilt = getTilt(orientedBoxes);
+  const candidates: { angle: number; count: number }[] = [];
+  for (const turnCount of [0, 1, 2, 3]) {
+    const angle = tilt + turnCount * QUARTER_TURN;
+    candidates.push({ angle, count: await countLegibleCharacters(photo, samples, angle) });
+  }
+  return candidates
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count)
+    .map(({ angle }) => angle);
+}
