@@ -1,28 +1,28 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { idParamSchema, type ScorecardReading, type UploadPurpose } from '@golf/core';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Knex } from 'knex';
+import { addJob } from '../jobs/add-job';
 import { readScorecard } from '../scorecard-reader/read-scorecard';
 import type { Services } from '../services';
 import { getImagePath } from './images';
 
+const REQUEUE_DELAY_SECONDS = 1;
+
 interface ClaimedUpload {
   purpose: UploadPurpose;
   imageKey: string;
-  deadlineAt: Date;
 }
 
-async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
-  await sleep(timeoutMs, undefined, { ref: false });
-  throw new Error(`readScorecard timed out after ${timeoutMs} ms`);
+let isReaderBusy = false;
+
+export function addParseJob(db: Knex, uploadId: string, runAt?: Date): Promise<void> {
+  return addJob(db, 'parseScorecard', { id: uploadId }, { maxAttempts: 1, runAt });
 }
 
-/** Resolves with null when the image shows no scorecard, the reader fails or the deadline passes. */
-async function readUpload(services: Services, upload: ClaimedUpload): Promise<ScorecardReading | null> {
-  const { clock, logger, settings } = services;
+/** Resolves with null when the image shows no scorecard or the reader fails. */
+async function readUpload({ logger, settings }: Services, upload: ClaimedUpload): Promise<ScorecardReading | null> {
   try {
-    const reading = await Promise.race([
-      readScorecard(getImagePath(settings, upload.imageKey)),
-      rejectAfterTimeout(upload.deadlineAt.getTime() - clock.now().getTime()),
-    ]);
+    const reading = await readScorecard(getImagePath(settings, upload.imageKey));
     // Reading scores is the paid feature.
     return reading && upload.purpose === 'course' ? { ...reading, players: [] } : reading;
   } catch (error) {
@@ -31,17 +31,28 @@ async function readUpload(services: Services, upload: ClaimedUpload): Promise<Sc
   }
 }
 
-export async function parseScorecard(services: Services, payload: unknown): Promise<void> {
+async function parseUpload(services: Services, id: string): Promise<void> {
   const { db, clock } = services;
-  const { id } = idParamSchema.parse(payload);
   const [upload] = await db('scorecard_uploads')
     .where({ id, status: 'uploaded' })
     .where('deadline_at', '>', clock.now())
     .update({ status: 'parsing' })
-    .returning<ClaimedUpload[]>(['purpose', 'image_key as imageKey', 'deadline_at as deadlineAt']);
+    .returning<ClaimedUpload[]>(['purpose', 'image_key as imageKey']);
   if (!upload) return;
   const reading = await readUpload(services, upload);
   await db('scorecard_uploads')
     .where({ id })
     .update({ status: reading ? 'parsed' : 'failed', reading });
+}
+
+/** A process reads one photo at a time. Other photos return to the queue, so that they hold no worker slot. */
+export async function parseScorecard(services: Services, payload: unknown): Promise<void> {
+  const { id } = idParamSchema.parse(payload);
+  if (isReaderBusy) return addParseJob(services.db, id, addSeconds(Date.now(), REQUEUE_DELAY_SECONDS));
+  isReaderBusy = true;
+  try {
+    await parseUpload(services, id);
+  } finally {
+    isReaderBusy = false;
+  }
 }

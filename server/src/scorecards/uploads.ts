@@ -1,11 +1,11 @@
 import { ApiError, type ScorecardUpload, type UploadPurpose } from '@golf/core';
 import { addSeconds } from 'date-fns/addSeconds';
-import { addJob } from '../jobs/add-job';
 import type { Services } from '../services';
 import { createImageKey, normalizeImage, writeImage } from './images';
+import { addParseJob } from './parse-job';
 
 /** Covers the wait in the job queue and the reading. */
-const PARSE_DEADLINE_SECONDS = 90;
+const PARSE_DEADLINE_SECONDS = 150;
 
 interface NewUpload {
   id: string;
@@ -50,7 +50,7 @@ export async function createUpload(services: Services, { id, userId, purpose, co
       .returning('id');
     if (insertedRows.length === 0) return;
     await writeImage(services.settings, imageKey, image);
-    await addJob(trx, 'parseScorecard', { id }, { maxAttempts: 1 });
+    await addParseJob(trx, id);
   });
 }
 

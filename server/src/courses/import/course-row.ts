@@ -35,7 +35,7 @@ type Cells = TableRow['cells'];
 type NumberReader = (cells: Cells, column: string, schema: z.ZodType<number, number>) => number | null;
 
 const BLANK_NUMBER = /^(|0+([.,]0+)?|[-–—?]+|#?n\/?a|null|none|nan)$/i;
-const DECIMAL_NUMBER = /^[+-]?\d+([.,]\d+)?$/;
+const DECIMAL_NUMBER = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 /** Spreadsheets keep a number as text by writing '4 or ="4". */
 const TEXT_MARKERS = /^'|^="|"$/g;
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -59,7 +59,7 @@ function readText(cells: Cells, column: string, schema: z.ZodType<string>): stri
 
 /** Returns null for a blank cell, and NaN for one that is no number. */
 function parseNumber(cell = ''): number | null {
-  const text = cell.replace(TEXT_MARKERS, '').replace('−', '-');
+  const text = cell.normalize('NFKC').replace(TEXT_MARKERS, '').replace('−', '-');
   if (BLANK_NUMBER.test(text)) return null;
   return DECIMAL_NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
