@@ -25,13 +25,15 @@ export async function up(db: Knex): Promise<void> {
       hole_handicaps integer[] not null default array_fill(null::integer, array[18]),
       source text not null,
       directory_updated_at timestamptz,
+      is_duplicate boolean not null default false,
       -- Null once the course service has answered.
       tee_lookup_due_at timestamptz default '-infinity',
       created_by uuid references users on delete cascade,
       is_shared boolean not null default false
     );
-    create index on courses using gin (search_vector) with (fastupdate = off) where created_by is null;
-    create index on courses using gist (unit_vector) where unit_vector is not null;
+    create index on courses using gin (search_vector) with (fastupdate = off)
+      where created_by is null and not is_duplicate;
+    create index on courses using gist (unit_vector) where unit_vector is not null and not is_duplicate;
     create index on courses (created_by) where created_by is not null;
 
     -- Every word of every search_text, for correcting typos.

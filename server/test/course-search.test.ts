@@ -19,8 +19,11 @@ beforeAll(async () => {
     { name: 'Royal Oak Golf And Country Club' },
     { name: 'Date Line West', latitude: -17, longitude: 179.9 },
     { name: 'Date Line East', latitude: -17, longitude: -179 },
-    { name: 'Twice Listed', pars: PARS.with(0, null) },
-    { name: 'Twice Listed' },
+    { name: 'Often Listed', latitude: 30, longitude: -90, pars: PARS.with(0, null) },
+    { name: 'Often Listed', latitude: 30.01, longitude: -90 },
+    { name: 'Often Listed', latitude: 30, longitude: -90, state: 'AK' },
+    { name: 'Common Name', latitude: 31, longitude: -90 },
+    { name: 'Common Name', latitude: 32, longitude: -90 },
     { name: 'Two Layouts', pars: PARS.with(0, 3) },
     { name: 'Two Layouts' },
   ]);
@@ -41,6 +44,8 @@ test.each([
   ['an extra letter', 'larkfield blacck', BLACK],
   ['a wrong letter', 'larcfield black', BLACK],
   ['swapped letters', 'larkfeild balck', BLACK],
+  ['a stray space', 'lark field black', BLACK],
+  ['a missing space', 'black statepark', BLACK],
   ['query operators as plain text', "black & (larkfield:* | !'", BLACK],
 ])('search accepts %s', async (_description, text, expectedName) => {
   expect(await searchNames(text)).toEqual([expectedName]);
@@ -54,8 +59,12 @@ test('a whole word ranks above the beginning of a word', async () => {
   expect(await searchNames('oak')).toEqual(['Royal Oak Golf And Country Club', 'Oakmoor Club']);
 });
 
-test('a course listed twice appears once, with its fuller card', async () => {
-  expect(await searchCourses(account, 'twice listed')).toMatchObject([{ knownCard: { pars: PARS } }]);
+test('a repeated course appears once, with its most frequent state and fullest card', async () => {
+  expect(await searchCourses(account, 'often listed')).toMatchObject([{ region: 'NY', knownCard: { pars: PARS } }]);
+});
+
+test('courses with one name in two places both appear', async () => {
+  expect(await searchNames('common name')).toHaveLength(2);
 });
 
 test('courses with one name and different pars both appear', async () => {

@@ -29,7 +29,7 @@ export function fillCardGaps(card: PartialCard, fallbackCard: PartialCard): Part
   };
 }
 
-export function countKnownValues({ pars, holeHandicaps }: PartialCard): number {
+function countKnownValues({ pars, holeHandicaps }: PartialCard): number {
   return [...pars, ...holeHandicaps].filter((value) => value !== null).length;
 }
 
@@ -45,6 +45,18 @@ export function listRepeatedHandicapHoles(holeHandicaps: HoleValues): number[] {
   return holeHandicaps.flatMap((value, index) =>
     value !== null && holeHandicaps.indexOf(value) !== holeHandicaps.lastIndexOf(value) ? [index + 1] : [],
   );
+}
+
+/**
+ * Clubs with 27 holes rank each nine on its own. When both nines use the same nine values, returns the usual 18-hole
+ * ranking, odd on the front and even on the back; otherwise null.
+ */
+export function combineNineRankings(holeHandicaps: HoleValues): number[] | null {
+  const values = holeHandicaps.filter((value) => value !== null);
+  const [front, back] = [values.slice(0, 9), values.slice(9)];
+  if ([front, back, values].some((part) => new Set(part).size !== 9)) return null;
+  const getRank = (value: number): number => front.filter((other) => other <= value).length;
+  return [...front.map((value) => 2 * getRank(value) - 1), ...back.map((value) => 2 * getRank(value))];
 }
 
 export function hasFullCard({ pars, holeHandicaps }: PartialCard): boolean {

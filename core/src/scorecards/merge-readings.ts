@@ -22,7 +22,7 @@ function mergeCells(first: ReadCell[], second: ReadCell[]): ReadCell[] {
 
 function mergeTees(firstTees: ReadTee[], secondTees: ReadTee[]): ReadTee[] {
   const findTee = (tees: ReadTee[], { name }: ReadTee): ReadTee | undefined =>
-    tees.find((tee) => normalizeSearchText(tee.name) === normalizeSearchText(name));
+    tees.find((tee) => name !== '' && normalizeSearchText(tee.name) === normalizeSearchText(name));
   const mergedTees = firstTees.map((tee) => {
     const { rating, slope } = findTee(secondTees, tee) ?? tee;
     return { name: tee.name, rating: mergeCell(tee.rating, rating), slope: mergeCell(tee.slope, slope) };

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@golf/core';
+import { createRange, normalizeSearchText } from '@golf/core';
 
 const MAX_WORD_COUNT = 8;
 const CORRECTABLE_WORD = /^[a-z]{3,20}$/;
@@ -36,4 +36,10 @@ export function listSingleEdits(word: string): string[] {
     for (const letter of LETTERS) edits.add(head + letter + tail.slice(1)).add(head + letter + tail);
   }
   return [...edits];
+}
+
+/** Returns each way to divide `word` into two words. */
+export function listSplits(word: string): [head: string, tail: string][] {
+  if (!CORRECTABLE_WORD.test(word)) return [];
+  return createRange(2, word.length - 2).map((index) => [word.slice(0, index), word.slice(index)]);
 }

@@ -1,4 +1,11 @@
-import { createRange, getItem, joinNames, listRepeatedHandicapHoles } from '@golf/core';
+import {
+  combineNineRankings,
+  createCells,
+  createRange,
+  getItem,
+  joinNames,
+  listRepeatedHandicapHoles,
+} from '@golf/core';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -44,7 +51,8 @@ function findOpenPosition(card: CardDraft, start: CellPosition | null, includesD
     start,
     (cell) => cell.value === null || (includesDoubtful && cell.isDoubtful),
   );
-  const repeatedHole = listRepeatedHoles(card).find((hole) => hole !== start?.hole);
+  const repeatedHoles = listRepeatedHoles(card);
+  const repeatedHole = repeatedHoles.find((hole) => hole === start?.hole) ?? repeatedHoles[0];
   return position ?? (repeatedHole ? { columnIndex: HANDICAP_COLUMN_INDEX, hole: repeatedHole } : null);
 }
 
@@ -89,6 +97,7 @@ export function CardStep({ sides, card, onChange, onNext, children, ...headerPro
     },
   ];
   const firstHoles = card.holeCount === 9 ? ([1] as const) : ([1, 10] as const);
+  const combinedHandicaps = combineNineRankings(toPartialCard(card).holeHandicaps);
   const isUnreadable = sides.length > 0 && listReadings(sides).length === 0;
   return (
     <GridScreen
@@ -97,6 +106,15 @@ export function CardStep({ sides, card, onChange, onNext, children, ...headerPro
       introduction={
         <>
           {isUnreadable && <Banner message={UNREADABLE_CARD_MESSAGE} />}
+          {combinedHandicaps && (
+            <Banner message="This card ranks each nine on its own. For 18 holes, the front usually takes the odd handicaps.">
+              <Button
+                label="Use odd, then even"
+                variant="secondary"
+                onPress={() => changeCard({ holeHandicaps: createCells(combinedHandicaps) }, null)}
+              />
+            </Banner>
+          )}
           <ChoiceGroup
             label="Holes on the card"
             isLabelHidden

@@ -7,7 +7,7 @@ export function CourseAttribution({ courses }: { courses: readonly CourseDetail[
   if (!courses.some((course) => course.isFromDirectory)) return null;
   return (
     <Text variant="caption" color="textMuted">
-      Contains data from OpenGolfAPI (opengolfapi.org). © OpenStreetMap contributors, ODbL 1.0.
+      Contains data from OpenGolfAPI (opengolfapi.org){'\n'}© OpenStreetMap contributors, ODbL 1.0
     </Text>
   );
 }

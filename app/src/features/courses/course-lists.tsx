@@ -2,11 +2,13 @@ import { STARTER_COURSES, type CourseDetail, type NearbyCourse } from '@golf/cor
 import Info from 'lucide-react-native/icons/info';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/button';
-import { Column, Panel, Row } from '../../ui/layout';
+import { Panel } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { CourseAttribution } from './course-attribution';
 import { describeCourse, formatDistance } from './course-text';
 import { useSavedCourses } from './saved-courses';
@@ -22,6 +24,12 @@ interface CourseListProps extends Pick<CourseListActions, 'onOpen'> {
   courses: (CourseDetail | NearbyCourse)[];
   emptyMessage?: string;
 }
+
+const styles = StyleSheet.create({
+  pickRow: { justifyContent: 'center' },
+  detailSpace: { width: SPACING.xl },
+  detailButton: { position: 'absolute', right: SPACING.xs },
+});
 
 /** Each row opens the course's detail. */
 export function CourseList({ title, courses, emptyMessage, onOpen }: CourseListProps): ReactNode {
@@ -44,13 +52,28 @@ export function CourseList({ title, courses, emptyMessage, onOpen }: CourseListP
   );
 }
 
-function PickRow({ course, onPick }: { course: PlayableCourse } & Pick<CourseListActions, 'onPick'>): ReactNode {
+interface PickRowProps extends Pick<CourseListActions, 'onPick'> {
+  course: PlayableCourse;
+  /** Adds a button that opens the course's detail. */
+  onOpen?(): void;
+}
+
+function PickRow({ course, onPick, onOpen }: PickRowProps): ReactNode {
+  // A row cannot hold a second control, so the button lies over a space that the row leaves for it.
   return (
-    <ListRow
-      title={course.name}
-      subtitle={course.tees.map((tee) => tee.name).join(' · ')}
-      onPress={() => onPick(course)}
-    />
+    <View role="group" aria-label={course.name} style={styles.pickRow}>
+      <ListRow
+        title={course.name}
+        subtitle={course.tees.map((tee) => tee.name).join(' · ')}
+        trailing={onOpen && <View style={styles.detailSpace} />}
+        onPress={() => onPick(course)}
+      />
+      {onOpen && (
+        <View style={styles.detailButton}>
+          <IconButton icon={Info} label="Course details" color="sideBText" onPress={onOpen} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -71,17 +94,12 @@ export const OfflineCourseLists = observer(function OfflineCourseLists({
         <Section title="Recent">
           <Panel>
             {recentCourses.map((course) => (
-              <Row key={course.id} role="group" aria-label={course.name} gap="xxs">
-                <Column isFlexible>
-                  <PickRow course={course} onPick={onPick} />
-                </Column>
-                <IconButton
-                  icon={Info}
-                  label="Course details"
-                  color="sideBText"
-                  onPress={() => onOpen(course.id, findSavedCourse(course.id))}
-                />
-              </Row>
+              <PickRow
+                key={course.id}
+                course={course}
+                onPick={onPick}
+                onOpen={() => onOpen(course.id, findSavedCourse(course.id))}
+              />
             ))}
           </Panel>
         </Section>

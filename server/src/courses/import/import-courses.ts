@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { saveCatalogCourses, saveCatalogTees } from '../catalog';
 import { readCourseRow, RowError, type CourseRow } from './course-row';
 import { parseCourseTable, type CourseTable } from './course-table';
+import { markDuplicateCourses } from './mark-duplicates';
 
 const BATCH_SIZE = 1000;
 
@@ -57,6 +58,7 @@ export async function importCourses(
     onProgress?.(startIndex + batch.length, rows.length);
   }
   await db.raw('analyze courses, course_words, tees');
+  await markDuplicateCourses(db);
 
   const rowCountsByGap: Record<string, number> = {};
   for (const gap of rows.flatMap((row) => row.gaps)) rowCountsByGap[gap] = (rowCountsByGap[gap] ?? 0) + 1;
