@@ -5,7 +5,8 @@ import { getOverallBet } from './formats/bets';
 import type { MatchResult, RoundResult } from './formats/result';
 import { idSchema } from './input/schemas';
 import { createBall } from './rounds/ball';
-import { findPlayerSide, getMatchPlayerIds, getMatchTitle, type Match, type Side } from './rounds/match';
+import { sortResultsForPlayer } from './rounds/groups';
+import { findPlayerSide, getMatchTitle, type Side } from './rounds/match';
 import type { PublicRound } from './rounds/round';
 import { sumGrossScores } from './rounds/scorecard';
 
@@ -40,12 +41,12 @@ function truncateLine(line: string): string {
   return characters.length <= MAX_LINE_LENGTH ? line : `…${characters.slice(1 - MAX_LINE_LENGTH).join('')}`;
 }
 
-function formatCompactStatus(match: Match, result: MatchResult, playerId: string): string {
+function formatCompactStatus(result: MatchResult, playerId: string): string {
   if ('standings' in result) {
     const rank = result.standings.find((standing) => standing.playerIds.includes(playerId))?.rank;
     return `${result.standings.filter((standing) => standing.rank === rank).length > 1 ? 'T' : '#'}${rank}`;
   }
-  const sign = findPlayerSide(match, playerId) === 'A' ? 1 : -1;
+  const sign = findPlayerSide(result.match, playerId) === 'A' ? 1 : -1;
   if (result.kind === 'vegas') return formatSigned(sign * result.margin);
   const { lead, payout, isDecided } = getOverallBet(result.bets);
   if (result.isFinal || isDecided) return getItem(['Lost', 'AS', 'Won'], sign * payout + 1);
@@ -59,21 +60,20 @@ export function createLockScreenContent(
   roundResult: RoundResult,
   playerId: string,
 ): LockScreenContent {
-  const ownMatches = round.matches
-    .map((match, index) => ({ match, result: getItem(roundResult.matches, index) }))
-    .filter(({ match }) => getMatchPlayerIds(match).includes(playerId))
+  const ownResults = sortResultsForPlayer(roundResult.matches, playerId)
+    .filter(({ points }) => playerId in points)
     .slice(0, MAX_MATCH_COUNT);
-  const [main] = ownMatches;
+  const [main] = ownResults;
   const { toPar, holedCount } = sumGrossScores(round, createBall([playerId]), round.holes);
   const isFinal = roundResult.status === 'final';
   return {
     title: round.courseName,
-    progress: isFinal ? 'Final' : `thru ${main ? main.result.holesCounted : holedCount}`,
-    compactStatus: main ? formatCompactStatus(main.match, main.result, playerId) : formatToPar(toPar),
-    matches: ownMatches.map(({ match, result }) => ({
-      title: getMatchTitle(match),
+    progress: isFinal ? 'Final' : `thru ${main ? main.holesCounted : holedCount}`,
+    compactStatus: main ? formatCompactStatus(main, playerId) : formatToPar(toPar),
+    matches: ownResults.map((result) => ({
+      title: getMatchTitle(result.match),
       status: truncateLine(result.headline),
-      leadingSide: findPlayerSide(match, result.leaderIds[0]),
+      leadingSide: findPlayerSide(result.match, result.leaderIds[0]),
     })),
     isFinal,
   };

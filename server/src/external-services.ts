@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { createApnsClient } from './live-activities/apns-client';
 import { createSmtpMailer } from './mail/mailer';
 import type { Clock, ExternalServices } from './services';
 import type { Settings } from './settings';
@@ -18,6 +19,7 @@ export function createExternalServices(
     logger,
     clock,
     mailer: createSmtpMailer(settings),
+    apnsClient: createApnsClient(settings),
     stores: createStores(settings, clock),
     identityProviders: createIdentityProviders(settings, clock),
   };

@@ -52,6 +52,4 @@ export interface Feature {
   onAccountDeletion?(services: Services, trx: Knex.Transaction, userId: string): Promise<void>;
   /** Runs when an account claims a guest's history, before the guest's rounds are rewritten. */
   onGuestClaim?(services: Services, trx: Knex.Transaction, guestId: string, userId: string): Promise<void>;
-  /** Releases the feature's connections at shutdown. */
-  stop?(): Promise<void>;
 }

@@ -15,27 +15,24 @@ import { scorecardsFeature } from './scorecards/feature';
 import { subscriptionsFeature } from './subscriptions/feature';
 import { socialSignInFeature } from './social-sign-in/feature';
 import { coursesFeature } from './courses/feature';
-import { createLiveActivitiesFeature } from './live-activities/feature';
-import type { Settings } from './settings';
+import { liveActivitiesFeature } from './live-activities/feature';
 
-export function createFeatures(settings: Settings): Feature[] {
-  return [
-    cleanupFeature,
-    followFeature,
-    roundsFeature,
-    friendsFeature,
-    guestsFeature,
-    notificationsFeature,
-    profileFeature,
-    rivalriesFeature,
-    storiesFeature,
-    eventsFeature,
-    standingsFeature,
-    expensesFeature,
-    scorecardsFeature,
-    subscriptionsFeature,
-    socialSignInFeature,
-    coursesFeature,
-    createLiveActivitiesFeature(settings),
-  ];
-}
+export const FEATURES: readonly Feature[] = [
+  cleanupFeature,
+  followFeature,
+  roundsFeature,
+  friendsFeature,
+  guestsFeature,
+  notificationsFeature,
+  profileFeature,
+  rivalriesFeature,
+  storiesFeature,
+  eventsFeature,
+  standingsFeature,
+  expensesFeature,
+  scorecardsFeature,
+  subscriptionsFeature,
+  socialSignInFeature,
+  coursesFeature,
+  liveActivitiesFeature,
+];

@@ -2,6 +2,7 @@ import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 import type { SessionTokens } from './accounts/session-tokens';
 import type { Feature } from './feature';
+import type { ApnsClient } from './live-activities/apns-client';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import type { IdentityProviders } from './social-sign-in/identity-provider';
@@ -17,6 +18,7 @@ export interface ExternalServices {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  apnsClient: ApnsClient | null;
   stores: Stores;
   identityProviders: IdentityProviders;
 }

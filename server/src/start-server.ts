@@ -7,7 +7,7 @@ import { createSessionTokens } from './accounts/session-tokens';
 import { seedStarterCourses } from './courses/queries';
 import { createDatabaseClient } from './database/connection';
 import { migrateDatabase } from './database/migrate';
-import { createFeatures } from './features';
+import { FEATURES } from './features';
 import { createApp } from './http/create-app';
 import { startWorker } from './jobs/worker';
 import { NotificationListener } from './realtime/listener';
@@ -40,7 +40,7 @@ export async function startServer(
   const { settings, logger } = externalServices;
   const db = createDatabaseClient(settings.DATABASE_URL, logger);
   const sessionTokens = await createSessionTokens(settings.SESSION_SECRET);
-  const services: Services = { ...externalServices, db, sessionTokens, features: createFeatures(settings) };
+  const services: Services = { ...externalServices, db, sessionTokens, features: FEATURES };
   await migrateDatabase(db);
   await seedStarterCourses(db);
 
@@ -61,7 +61,7 @@ export async function startServer(
       await closeHttpServer(httpServer, socketServer);
       hub.stop();
       await Promise.all([listener.stop(), worker.stop()]);
-      await Promise.all(services.features.map((feature) => feature.stop?.()));
+      await services.apnsClient?.close();
       await db.destroy();
     },
   };

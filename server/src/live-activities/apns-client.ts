@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { LIVE_ACTIVITY_NAME, LOCK_SCREEN_STALE_AFTER_MS, type LockScreenContent } from '@golf/core';
 import apn from '@parse/node-apn';
-import type { ApnsSettings } from './settings';
+import { readSettingGroup } from '../setting-group';
+import type { Settings } from '../settings';
 
+const SETTING_NAMES = ['APNS_URL', 'APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'] as const;
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'DeviceTokenNotForTopic', 'ExpiredToken', 'Unregistered'];
 
 export interface LiveActivityPush {
@@ -41,12 +44,15 @@ function createNotification(
   });
 }
 
-export function createApnsClient(settings: ApnsSettings): ApnsClient {
+/** Returns null unless the settings name an APNs server. */
+export function createApnsClient(allSettings: Settings): ApnsClient | null {
+  const settings = readSettingGroup(allSettings, SETTING_NAMES, 'APNs');
+  if (!settings) return null;
   const { hostname, port } = new URL(settings.APNS_URL);
   const provider = new apn.Provider({
     address: hostname,
     port: Number(port || 443),
-    token: { key: Buffer.from(settings.APNS_PRIVATE_KEY), keyId: settings.APNS_KEY_ID, teamId: settings.APNS_TEAM_ID },
+    token: { key: readFileSync(settings.APNS_KEY_FILE), keyId: settings.APNS_KEY_ID, teamId: settings.APNS_TEAM_ID },
   });
   return {
     async sendPush(push) {

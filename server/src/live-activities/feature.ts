@@ -2,10 +2,7 @@ import { createLockScreenContent, idSchema } from '@golf/core';
 import { z } from 'zod';
 import type { Feature, ScoredRound } from '../feature';
 import { addJob } from '../jobs/add-job';
-import type { Settings } from '../settings';
-import { createApnsClient } from './apns-client';
 import { pushLiveActivities } from './push-job';
-import { readApnsSettings } from './settings';
 
 const MAX_PUSH_ATTEMPTS = 5;
 
@@ -19,22 +16,17 @@ function serializeContents(scoredRound: ScoredRound | null): string {
   );
 }
 
-/** Does nothing unless the settings name an APNs server. */
-export function createLiveActivitiesFeature(settings: Settings): Feature {
-  const apnsSettings = readApnsSettings(settings);
-  if (!apnsSettings) return {};
-  const apnsClient = createApnsClient(apnsSettings);
-  return {
-    jobs: {
-      pushLiveActivities: (services, payload) =>
-        pushLiveActivities(services, apnsClient, payloadSchema.parse(payload).roundId),
+export const liveActivitiesFeature: Feature = {
+  jobs: {
+    async pushLiveActivities(services, payload) {
+      if (services.apnsClient)
+        await pushLiveActivities(services, services.apnsClient, payloadSchema.parse(payload).roundId);
     },
-    async onRoundChange(_services, trx, { roundId, before, after }) {
-      if (serializeContents(before) === serializeContents(after)) return;
-      const hasActivity = await trx('live_activities').where('round_id', roundId).first('round_id');
-      if (hasActivity)
-        await addJob(trx, 'pushLiveActivities', { roundId }, { key: roundId, maxAttempts: MAX_PUSH_ATTEMPTS });
-    },
-    stop: () => apnsClient.close(),
-  };
-}
+  },
+  async onRoundChange({ apnsClient }, trx, { roundId, before, after }) {
+    if (!apnsClient || serializeContents(before) === serializeContents(after)) return;
+    const hasActivity = await trx('live_activities').where('round_id', roundId).first('round_id');
+    if (hasActivity)
+      await addJob(trx, 'pushLiveActivities', { roundId }, { key: roundId, maxAttempts: MAX_PUSH_ATTEMPTS });
+  },
+};

@@ -1,5 +1,6 @@
 import { ApiError, type Round } from '@golf/core';
 import type { Knex } from 'knex';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import { queryRows } from '../database/query';
 import type { FollowCode } from '../follow/follow-codes';
 
@@ -55,6 +56,6 @@ export async function lockRound(trx: Knex.Transaction, roundId: string): Promise
 
 /** Locks `roundId` whether or not its row exists, so that concurrent creates run one after the other. */
 export async function lockRoundForCreation(trx: Knex.Transaction, roundId: string): Promise<StoredRound | null> {
-  await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [roundId]);
+  await acquireAdvisoryLock(trx, roundId);
   return selectRound(trx, `${SELECT_ROUND} for no key update of rounds`, roundId);
 }

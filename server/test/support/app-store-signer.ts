@@ -1,29 +1,10 @@
-import { X509Certificate } from 'node:crypto';
 import { SignJWT } from 'jose';
-import jsrsasign from 'jsrsasign';
-import { exportPrivateKey, generateEcKeyPair } from './keys';
+import { createCertificate } from './certificates';
 
 const AUTHORITY_EXTENSION = { extname: 'basicConstraints', cA: true, critical: true };
 // Apple's verifier requires these marker extensions, whose value is an ASN.1 NULL.
 const INTERMEDIATE_EXTENSION = { extname: '1.2.840.113635.100.6.2.1', extn: '0500' };
 const LEAF_EXTENSION = { extname: '1.2.840.113635.100.6.11.1', extn: '0500' };
-
-/** The certificate is self-signed when `issuer` is omitted. */
-function createCertificate(name, extensions, issuer = undefined) {
-  const { publicKey, privateKey } = generateEcKeyPair();
-  const pem = new jsrsasign.KJUR.asn1.x509.Certificate({
-    serial: { int: 1 },
-    subject: { str: `/CN=${name}` },
-    issuer: { str: `/CN=${issuer?.name ?? name}` },
-    notbefore: '200101000000Z',
-    notafter: '491231000000Z',
-    sbjpubkey: publicKey.export({ type: 'spki', format: 'pem' }),
-    ext: extensions,
-    sigalg: 'SHA256withECDSA',
-    cakey: exportPrivateKey(issuer?.privateKey ?? privateKey),
-  }).getPEM();
-  return { name, privateKey, der: new X509Certificate(pem).raw };
-}
 
 /** Signs payloads as the App Store does: ES256, with a chain of three certificates in the header. */
 export function createAppStoreSigner() {
