@@ -1,6 +1,6 @@
 import { ApiError, type CodePurpose, type Session } from '@golf/core';
 import type { Knex } from 'knex';
-import { consumeRateLimit, refundRateLimit, type RateLimit } from '../http/rate-limit';
+import { checkRateLimit, consumeRateLimit, refundRateLimit, type RateLimit } from '../http/rate-limit';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
 import { CODE_LIFETIME_MINUTES, consumeCode, issueCode } from './mailed-codes';
@@ -22,7 +22,21 @@ const SIGN_IN_FAILURES_PER_ADDRESS: RateLimit = {
   windowMinutes: 15,
   message: SIGN_IN_MESSAGE,
 };
+/** Bounds the password hashing and the sessions that one account can cause. */
+const SIGN_INS_PER_EMAIL: RateLimit = {
+  name: 'signInSuccess',
+  maxCount: 30,
+  windowMinutes: 60,
+  message: 'That’s 30 sign-ins in an hour. Try again later.',
+};
 const MAILS_PER_EMAIL: RateLimit = { name: 'mailEmail', maxCount: 5, windowMinutes: 60, message: MAIL_MESSAGE };
+/** Each code allows a few guesses, so this also bounds a day's guesses at one account. */
+const DAILY_MAILS_PER_EMAIL: RateLimit = {
+  name: 'mailEmailDaily',
+  maxCount: 15,
+  windowMinutes: 24 * 60,
+  message: 'Too many codes were requested today. Try again tomorrow.',
+};
 const MAILS_PER_ADDRESS: RateLimit = { name: 'mailAddress', maxCount: 500, windowMinutes: 60, message: MAIL_MESSAGE };
 
 interface Credentials {
@@ -46,12 +60,15 @@ export async function signInWithPassword(
   { email, password }: Credentials,
   clientAddress: string,
 ): Promise<Session> {
+  // Retries for a locked `email` must not use up the limit that everyone at `clientAddress` shares.
+  await checkRateLimit(services, SIGN_IN_FAILURES_PER_EMAIL, email);
   await consumeRateLimit(services, SIGN_IN_FAILURES_PER_ADDRESS, clientAddress);
   await consumeRateLimit(services, SIGN_IN_FAILURES_PER_EMAIL, email);
   const identity = await findEmailIdentity(services.db, email);
   const isPasswordValid = await verifyPassword(password, identity?.passwordHash);
   if (!identity || !isPasswordValid) throw new ApiError('invalid', 'That e-mail and password don’t match.', 'password');
 
+  await consumeRateLimit(services, SIGN_INS_PER_EMAIL, email);
   await refundRateLimit(services, SIGN_IN_FAILURES_PER_ADDRESS, clientAddress);
   await refundRateLimit(services, SIGN_IN_FAILURES_PER_EMAIL, email);
   return createSession(services, identity.userId);
@@ -79,8 +96,10 @@ export async function sendCode(
   purpose: CodePurpose,
   clientAddress: string,
 ): Promise<void> {
+  await checkRateLimit(services, MAILS_PER_EMAIL, email);
   await consumeRateLimit(services, MAILS_PER_ADDRESS, clientAddress);
   await consumeRateLimit(services, MAILS_PER_EMAIL, email);
+  await consumeRateLimit(services, DAILY_MAILS_PER_EMAIL, email);
   const mail = await createCodeMail(services, email, purpose);
   try {
     await services.mailer.sendMail(mail);

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { ApiError, FOLLOW_CODE_ALPHABET, FOLLOW_CODE_LENGTH } from '@golf/core';
 import { addHours } from 'date-fns/addHours';
 import type { Knex } from 'knex';
-import { checkRateLimit, consumeRateLimit, type RateLimit } from '../http/rate-limit';
+import { checkRateLimit, consumeDistinctRateLimit, type RateLimit } from '../http/rate-limit';
 import type { Services } from '../services';
 
 const LIFETIME_AFTER_FINAL_HOURS = 7 * 24;
@@ -79,13 +79,16 @@ export function createUnknownCodeError(): ApiError {
   );
 }
 
-/** Counts only misses against `clientAddress`, and refuses even valid codes once they are used up. */
+/**
+ * Counts misses against `clientAddress`, and refuses even valid codes once they are used up. A repeated miss counts
+ * once, because a screen left open polls its expired code. The limit is read after the lookup, so that concurrent
+ * guesses cannot all pass it before the first of them is counted.
+ */
 export async function resolveFollowCode(
   services: Services,
   code: string,
   clientAddress: string,
 ): Promise<FollowTarget & FollowCode> {
-  await checkRateLimit(services, MISSES_PER_ADDRESS, clientAddress);
   const target = await services
     .db('follow_codes')
     .where('code', code.toUpperCase())
@@ -95,7 +98,10 @@ export async function resolveFollowCode(
       'target_id as id',
       'expires_at as expiresAt',
     );
-  if (target && isFollowCodeValid(target, services.clock.now())) return target;
-  await consumeRateLimit(services, MISSES_PER_ADDRESS, clientAddress);
-  throw createUnknownCodeError();
+  if (!target || !isFollowCodeValid(target, services.clock.now())) {
+    await consumeDistinctRateLimit(services, MISSES_PER_ADDRESS, clientAddress, code.toUpperCase());
+    throw createUnknownCodeError();
+  }
+  await checkRateLimit(services, MISSES_PER_ADDRESS, clientAddress);
+  return target;
 }
