@@ -104,11 +104,6 @@ function toTotals(result: MatchResult) {
   );
 }
 
-function toChance(round: Round, result: MatchResult) {
-  const match = getItem(round.matches, 0);
-  return result.kind === 'matchPlay' && 'nassau' in match ? getWinChance(round, match, result) : undefined;
-}
-
 export function outcomeOf(given: Given) {
   const round = toRound(given);
   const { courseHandicaps, matches } = scoreRound(round);
@@ -119,7 +114,7 @@ export function outcomeOf(given: Given) {
     final: result.isFinal,
     status: result.kind === 'matchPlay' ? result.status : result.headline,
     bets: toBets(result),
-    chance: toChance(round, result),
+    chance: result.kind === 'matchPlay' ? getWinChance(round, result) : undefined,
     totals: toTotals(result),
     points: result.points,
   };

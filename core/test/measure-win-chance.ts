@@ -27,7 +27,7 @@ function listForecasts({ given }) {
   const round = toRound(given);
   const [result] = scoreRound(round).matches;
   if (result.kind !== 'matchPlay' || !getOverallBet(result.bets).isDecided) return [];
-  const chances = listWinChances(round, round.matches[0], result);
+  const chances = listWinChances(round, result);
   const outcome = chances.pop();
   return chances.map((chance, holesPlayed) => {
     const lead = sumNumbers(result.holeOutcomes.slice(0, holesPlayed));

@@ -1,5 +1,4 @@
 import type { MatchResult } from '../formats/result';
-import type { Match } from '../rounds/match';
 
 /** What a match's margin is measured in. */
 export type Scoring = 'matchPlay' | 'skins' | 'wolf' | 'vegas' | 'stableford' | 'strokes';
@@ -14,7 +13,7 @@ export const MARGIN_SCALES: Record<Scoring, { unit: string; routMargin: number }
   strokes: { unit: 'stroke', routMargin: 8 },
 };
 
-export function getScoring(match: Match, result: MatchResult): Scoring {
+export function getScoring(result: MatchResult): Scoring {
   if (result.kind !== 'ranked') return result.kind;
-  return match.format === 'stableford' ? 'stableford' : 'strokes';
+  return result.match.format === 'stableford' ? 'stableford' : 'strokes';
 }

@@ -3,7 +3,7 @@ import { formatBetMargin, getOverallBet } from '../formats/bets';
 import type { MatchPlayResult, MatchResult, RoundResult } from '../formats/result';
 import { allocateStrokes } from '../handicaps/stroke-allocation';
 import { getGrossScores } from '../rounds/ball';
-import { getMatchPlayerIds, type Format, type Match } from '../rounds/match';
+import { getMatchPlayerIds, type Format } from '../rounds/match';
 import { createPlayerCards, type PlayerCard } from '../rounds/player-card';
 import { PICKED_UP, type Round, type RoundPlayer } from '../rounds/round';
 import { getScoring, type Scoring } from './margins';
@@ -85,17 +85,17 @@ function getMatchPlayResult(result: MatchPlayResult, sign: number, isConceded: b
   };
 }
 
-function listTeamResults(round: Round, match: Match, result: MatchResult): (TeamResult & { playerIds: string[] })[] {
+function listTeamResults(round: Round, result: MatchResult): (TeamResult & { playerIds: string[] })[] {
   if (result.kind === 'ranked') {
     return result.standings.map(({ playerIds, rank, total, isWithdrawn, hasPickUp }) => {
-      const isRankedByTotal = !isWithdrawn && (match.format === 'stableford' || !hasPickUp);
+      const isRankedByTotal = !isWithdrawn && (result.match.format === 'stableford' || !hasPickUp);
       return { playerIds, rank, total: isRankedByTotal ? total : null };
     });
   }
   if ('standings' in result) return result.standings.map(({ playerIds, rank, total }) => ({ playerIds, rank, total }));
 
-  const isConceded = round.concessions.some(({ matchId }) => matchId === match.id);
-  return ('sides' in match ? match.sides : []).map((playerIds, sideIndex) => {
+  const isConceded = round.concessions.some(({ matchId }) => matchId === result.matchId);
+  return result.match.sides.map((playerIds, sideIndex) => {
     const sign = sideIndex === 0 ? 1 : -1;
     if (result.kind === 'matchPlay') return { playerIds, ...getMatchPlayResult(result, sign, isConceded) };
     return { playerIds, rank: result.margin * sign < 0 ? 2 : 1, total: Math.max(result.margin * sign, 0) };
@@ -104,8 +104,8 @@ function listTeamResults(round: Round, match: Match, result: MatchResult): (Team
 
 /** Returns the entries by player id. */
 function createMatchEntries(round: Round, result: MatchResult, index: number): Map<string, MatchEntry> {
-  const match = getItem(round.matches, index);
-  const teams = listTeamResults(round, match, result);
+  const { match } = result;
+  const teams = listTeamResults(round, result);
   const leaderOutcome = teams.filter(({ rank }) => rank === 1).length === 1 ? 1 : 0;
   const playerCount = getMatchPlayerIds(match).length;
   const entries = new Map<string, MatchEntry>();
@@ -114,7 +114,7 @@ function createMatchEntries(round: Round, result: MatchResult, index: number): M
       entries.set(playerId, {
         index,
         format: match.format,
-        scoring: getScoring(match, result),
+        scoring: getScoring(result),
         team,
         outcome: teamResult.rank === 1 ? leaderOutcome : -1,
         pointShare: (result.points[playerId] ?? 0) / playerCount,

@@ -3,7 +3,6 @@ import { getOverallBet } from '../formats/bets';
 import type { Bet, MatchPlayResult } from '../formats/result';
 import { getSideBalls, type ScoredBall } from '../formats/scored-ball';
 import { MARGIN_SCALES } from '../rivalries/margins';
-import type { MatchPlayMatch } from '../rounds/match';
 import type { PublicRound } from '../rounds/round';
 import { listWinChances } from '../win-chance/bet-chance';
 import { createSubject, type Subject } from './narrator';
@@ -58,14 +57,14 @@ function getPlot(round: PublicRound, result: MatchPlayResult, bet: Bet, largestD
   return largestDeficit === 0 ? 'neverBehind' : 'ordinary';
 }
 
-export function getMatchPlayFacts(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult): MatchPlayFacts {
+export function getMatchPlayFacts(round: PublicRound, result: MatchPlayResult): MatchPlayFacts {
   const bet = getOverallBet(result.bets);
   const holesPlayed = bet.endIndex - bet.holesLeft;
   const firstSideLeads = listLeads(result.holeOutcomes.slice(0, holesPlayed));
   const lastNonZeroLead = firstSideLeads.filter((lead) => lead !== 0).pop() ?? -1;
   const isFirstSide = (bet.payout || bet.lead || -lastNonZeroLead) > 0;
   const createSide = (sideIndex: number): StorySide => {
-    const playerIds = getItem(match.sides, sideIndex);
+    const playerIds = getItem(result.match.sides, sideIndex);
     return { ...createSubject(round, playerIds), balls: getSideBalls(result.balls, playerIds) };
   };
 
@@ -78,7 +77,7 @@ export function getMatchPlayFacts(round: PublicRound, match: MatchPlayMatch, res
     bet,
     holesPlayed,
     leads,
-    chances: listWinChances(round, match, result).map((chance) => (isFirstSide ? chance : 1 - chance)),
+    chances: listWinChances(round, result).map((chance) => (isFirstSide ? chance : 1 - chance)),
     finalLead: getItem(leads, holesPlayed),
     largestDeficit,
     leadChangeCount: countLeadChanges(leads),

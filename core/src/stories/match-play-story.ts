@@ -1,6 +1,5 @@
 import { createRange, getItem } from '../collections';
 import type { MatchPlayResult } from '../formats/result';
-import type { MatchPlayMatch } from '../rounds/match';
 import { describeBestScore } from './best-score-text';
 import { getMatchPlayFacts, type MatchPlayFacts, type StorySide } from './match-play-facts';
 import { writeMatchPlayLede } from './match-play-lede';
@@ -89,8 +88,8 @@ function describeStrokeHoles({ pickPhrase }: Narrator, facts: MatchPlayFacts): s
   );
 }
 
-export function writeMatchPlayStory(narrator: Narrator, match: MatchPlayMatch, result: MatchPlayResult): StoryText {
-  const facts = getMatchPlayFacts(narrator.round, match, result);
+export function writeMatchPlayStory(narrator: Narrator, result: MatchPlayResult): StoryText {
+  const facts = getMatchPlayFacts(narrator.round, result);
   const { headline, text } = writeMatchPlayLede(narrator, facts);
   const passages = listPassages(narrator, facts);
   const splitIndex = Math.max(Math.ceil(passages.length / 2), 2);
@@ -102,7 +101,7 @@ export function writeMatchPlayStory(narrator: Narrator, match: MatchPlayMatch, r
       text,
       joinSentences(passages.slice(0, splitIndex)),
       joinSentences(passages.slice(splitIndex)),
-      joinSentences([describeNassau(narrator, match, result), aside]),
+      joinSentences([describeNassau(narrator, result), aside]),
     ],
   };
 }

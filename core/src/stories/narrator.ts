@@ -1,7 +1,8 @@
 import { getItem } from '../collections';
 import { OUT_OF_HOLE, type ScoredBall } from '../formats/scored-ball';
-import { getPlayerNames, type PublicRound } from '../rounds/round';
+import type { PublicRound } from '../rounds/round';
 import { createPhrasePicker, formatOrdinal, joinWords, type PhrasePicker } from './phrasing';
+import { getShortName } from './short-name';
 
 const SCORE_NAMES: Record<number, string> = {
   [-3]: 'an albatross',
@@ -41,7 +42,11 @@ export function createNarrator(round: PublicRound, matchId: string): Narrator {
 }
 
 export function createSubject(round: PublicRound, playerIds: readonly string[]): Subject {
-  return { playerIds, name: joinWords(getPlayerNames(round, playerIds)), isPlural: playerIds.length > 1 };
+  return {
+    playerIds,
+    name: joinWords(playerIds.map((playerId) => getShortName(round, playerId))),
+    isPlural: playerIds.length > 1,
+  };
 }
 
 /** Returns "Ann was" or "Ann and Bob were". */

@@ -1,7 +1,6 @@
 import { formatBetMargin } from '../formats/bets';
 import { getLeadingSide } from '../formats/match-play';
 import type { Bet, MatchPlayResult } from '../formats/result';
-import type { MatchPlayMatch } from '../rounds/match';
 import { createSubject, joinSentences, type Narrator } from './narrator';
 import { capitalizeFirst, joinWords, spellNumber } from './phrasing';
 
@@ -47,7 +46,7 @@ function describePresses(narrator: Narrator, nameSide: SideNamer, presses: reado
 }
 
 /** Tells how the bets other than the overall one ended. Returns an empty string when there are none. */
-export function describeNassau(narrator: Narrator, match: MatchPlayMatch, { bets }: MatchPlayResult): string {
+export function describeNassau(narrator: Narrator, { match, bets }: MatchPlayResult): string {
   const nameSide: SideNamer = (payout) => createSubject(narrator.round, getLeadingSide(match.sides, payout)).name;
   const front = bets.find((bet) => bet.segment === 'front');
   const back = bets.find((bet) => bet.segment === 'back');

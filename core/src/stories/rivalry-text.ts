@@ -2,10 +2,10 @@ import { getItem } from '../collections';
 import type { MatchResult } from '../formats/result';
 import { countOutcomes, getStreakLength, type WinRecord } from '../rivalries/meetings';
 import { findPersonId, isCountedResult } from '../rivalries/round-entry';
-import type { Match } from '../rounds/match';
 import { getPlayer, type Round } from '../rounds/round';
 import { joinSentences } from './narrator';
 import { createPhrasePicker, spellNumber, spellOrdinal, type PhrasePicker } from './phrasing';
+import { getShortName } from './short-name';
 
 const NOTABLE_STREAK_LENGTH = 2;
 
@@ -17,16 +17,14 @@ export interface StoryRival {
 export type StoryRivals = [first: StoryRival, second: StoryRival];
 
 /** Returns the two people whose rivalry a story mentions: the first known player of each of the top two sides. */
-export function findStoryRivals(round: Round, match: Match, result: MatchResult): StoryRivals | null {
+export function findStoryRivals(round: Round, result: MatchResult): StoryRivals | null {
   if (!isCountedResult(result)) return null;
-  const sides = 'sides' in match ? match.sides : [];
-  const teams = 'standings' in result ? result.standings.map((standing) => standing.playerIds) : sides;
+  const teams = 'standings' in result ? result.standings.map((standing) => standing.playerIds) : result.match.sides;
   const [first, second] = teams.slice(0, 2).map(
     (playerIds) =>
       playerIds.flatMap((playerId) => {
-        const player = getPlayer(round, playerId);
-        const personId = findPersonId(player);
-        return personId === null ? [] : { personId, name: player.name };
+        const personId = findPersonId(getPlayer(round, playerId));
+        return personId === null ? [] : { personId, name: getShortName(round, playerId) };
       })[0],
   );
   return first && second ? [first, second] : null;

@@ -2,7 +2,6 @@ import { createRange, getItem } from '../collections';
 import type { MatchPlayResult, MatchResult, SkinsResult, Standing } from '../formats/result';
 import { getSideBalls, type ScoredBall } from '../formats/scored-ball';
 import { getScoring, MARGIN_SCALES, type Scoring } from '../rivalries/margins';
-import type { Match } from '../rounds/match';
 import type { PublicRound } from '../rounds/round';
 import { createSubject, type Subject } from './narrator';
 
@@ -45,9 +44,9 @@ function listSkinsGains(result: SkinsResult, playerId: string): number[] {
   });
 }
 
-function listRows(match: Match, result: TotalsResult): Row[] {
+function listRows(result: TotalsResult): Row[] {
   if (result.kind === 'vegas') {
-    const rows = ('sides' in match ? match.sides : []).map((playerIds, sideIndex): Row => {
+    const rows = result.match.sides.map((playerIds, sideIndex): Row => {
       const sign = sideIndex === 0 ? 1 : -1;
       const gains = result.holes.map(([first, second]) => Math.max((second.value - first.value) * sign, 0));
       return { playerIds, total: result.margin * sign, rank: result.margin * sign < 0 ? 2 : 1, gains, penalty: null };
@@ -55,7 +54,7 @@ function listRows(match: Match, result: TotalsResult): Row[] {
     return rows.sort((left, right) => left.rank - right.rank);
   }
   if (result.kind === 'ranked') {
-    const isStableford = match.format === 'stableford';
+    const isStableford = result.match.format === 'stableford';
     return result.standings.map(({ playerIds, total, rank, holeValues, isWithdrawn, hasPickUp }) => {
       const gains = holeValues.map((value) => (isStableford ? (value ?? 0) : 0 - (value ?? 0)));
       const pickUpPenalty = hasPickUp && !isStableford ? 'pickUp' : null;
@@ -101,11 +100,11 @@ export function getMargin(contenders: readonly Entrant[], entrant: Entrant, hole
   return Math.round((getItem(entrant.runningTotals, holesPlayed) - getItem(runningTotals, holesPlayed)) * 100) / 100;
 }
 
-export function getTotalsFacts(round: PublicRound, match: Match, result: TotalsResult): TotalsFacts {
-  const entrants = listRows(match, result).map((row) => createEntrant(round, result, row));
+export function getTotalsFacts(round: PublicRound, result: TotalsResult): TotalsFacts {
+  const entrants = listRows(result).map((row) => createEntrant(round, result, row));
   const first = getItem(entrants, 0);
   const contenders = entrants.filter((entrant) => entrant.penalty === first.penalty);
-  const scoring = getScoring(match, result);
+  const scoring = getScoring(result);
   const holeCount = getHoleCount(result);
   return {
     scoring,

@@ -1,6 +1,5 @@
 import { getItem } from '../collections';
 import type { SkinsResult, VegasResult, WolfResult } from '../formats/result';
-import type { Match } from '../rounds/match';
 import { createSubject, describeCountingScore, findCountingBall, joinSentences, type Narrator } from './narrator';
 import { capitalizeFirst, joinWords, spellCount, spellNumber } from './phrasing';
 import type { TotalsFacts, TotalsResult } from './totals-facts';
@@ -55,12 +54,12 @@ function describeWolf({ round, nameHole }: Narrator, { holes }: WolfResult): str
   return `${attempts} and won ${spellNumber(wins.length)}${winners}.`;
 }
 
-function describeVegas({ round, nameHole }: Narrator, sides: string[][], { holes }: VegasResult): string {
+function describeVegas({ round, nameHole }: Narrator, { match, holes }: VegasResult): string {
   const holeIndex = findIndexOfMax(holes.map(([first, second]) => Math.abs(first.value - second.value)));
   const [first, second] = getItem(holes, holeIndex);
   if (first.value === second.value) return 'The two numbers matched on every hole.';
   const [winner, loser] = first.value < second.value ? [first, second] : [second, first];
-  const { name } = createSubject(round, getItem(sides, winner === first ? 0 : 1));
+  const { name } = createSubject(round, getItem(match.sides, winner === first ? 0 : 1));
   const numbers = `${winner.value} against ${loser.isFlipped ? 'a flipped ' : ''}${loser.value}`;
   return `The biggest swing came at ${nameHole(holeIndex)}, where ${numbers} was worth ${spellCount(loser.value - winner.value, 'point')} to ${name}.`;
 }
@@ -88,15 +87,15 @@ function describeStrokePlay(narrator: Narrator, { contenders }: TotalsFacts): st
 }
 
 /** Tells what is particular to the game: its pots, lone wolves, numbers or stand-out holes. It may be empty. */
-export function describeHighlights(narrator: Narrator, match: Match, result: TotalsResult, facts: TotalsFacts): string {
+export function describeHighlights(narrator: Narrator, result: TotalsResult, facts: TotalsFacts): string {
   switch (result.kind) {
     case 'skins':
       return describeSkins(narrator, result);
     case 'wolf':
       return describeWolf(narrator, result);
     case 'vegas':
-      return describeVegas(narrator, 'sides' in match ? match.sides : [], result);
+      return describeVegas(narrator, result);
     case 'ranked':
-      return match.format === 'stableford' ? describeStableford(narrator, facts) : describeStrokePlay(narrator, facts);
+      return facts.scoring === 'stableford' ? describeStableford(narrator, facts) : describeStrokePlay(narrator, facts);
   }
 }

@@ -1,5 +1,4 @@
 import { getItem } from '../collections';
-import type { Match } from '../rounds/match';
 import { describeBestScore } from './best-score-text';
 import { conjugateWas, describeCountingScore, findCountingBall, joinSentences } from './narrator';
 import type { Narrator, StoryText } from './narrator';
@@ -11,12 +10,13 @@ import { isComeback, nameEntrants, nameGame, spellMargin, writeTotalsLede } from
 const MIN_HOLE_COUNT_FOR_HALFWAY = 8;
 const CLOSING_HOLE_COUNT = 3;
 
-function describeExclusions({ excluded }: TotalsFacts): string {
+function describeExclusions({ excluded, contenders }: TotalsFacts): string {
   const withdrawn = excluded.filter((entrant) => entrant.penalty === 'withdrawal');
   const pickedUp = excluded.filter((entrant) => entrant.penalty === 'pickUp');
   return joinSentences([
     pickedUp.length > 0 ? `Picking up put ${nameEntrants(pickedUp)} out of the running.` : null,
     withdrawn.length > 0 ? `The field lost ${nameEntrants(withdrawn)} to withdrawal.` : null,
+    excluded.length > 0 && contenders.length > 1 ? 'The race that counted was between the rest.' : null,
   ]);
 }
 
@@ -40,8 +40,7 @@ function describeMidRound(narrator: Narrator, facts: TotalsFacts): { holesPlayed
     leaders.length > 1
       ? `${nameEntrants(leaders)} shared the lead`
       : `${leader.name} led by ${spellMargin(facts, getMargin(contenders, leader, holesPlayed))}`;
-  const scope = facts.excluded.length > 0 ? ' among those who lasted' : '';
-  return { holesPlayed, sentence: `After ${narrator.nameHole(holesPlayed - 1)}, ${status}${scope}.` };
+  return { holesPlayed, sentence: `After ${narrator.nameHole(holesPlayed - 1)}, ${status}.` };
 }
 
 function describeGoAhead(narrator: Narrator, facts: TotalsFacts, holeIndex: number): string {
@@ -92,8 +91,9 @@ function describeLeadHistory(narrator: Narrator, facts: TotalsFacts): string {
   ]);
 }
 
-export function writeTotalsStory(narrator: Narrator, match: Match, result: TotalsResult): StoryText {
+export function writeTotalsStory(narrator: Narrator, result: TotalsResult): StoryText {
   const { round } = narrator;
+  const { match } = result;
   const countedHoles = spellCount(result.holesCounted, 'hole');
   const bestScore = describeBestScore(narrator, result.balls);
   if (result.isVoid) {
@@ -101,7 +101,7 @@ export function writeTotalsStory(narrator: Narrator, match: Match, result: Total
     return { headline: `No result in ${nameGame(match)}`, paragraphs: [joinSentences([stoppage, bestScore])] };
   }
 
-  const facts = getTotalsFacts(round, match, result);
+  const facts = getTotalsFacts(round, result);
   const { headline, text } = writeTotalsLede(narrator, match, facts);
   const earlyEnd =
     result.holesCounted < round.holes.length ? `The round ended early, so only ${countedHoles} counted.` : null;
@@ -110,7 +110,7 @@ export function writeTotalsStory(narrator: Narrator, match: Match, result: Total
     paragraphs: [
       joinSentences([text, earlyEnd, describeExclusions(facts)]),
       describeLeadHistory(narrator, facts),
-      joinSentences([describeHighlights(narrator, match, result, facts), bestScore]),
+      joinSentences([describeHighlights(narrator, result, facts), bestScore]),
     ],
   };
 }

@@ -76,16 +76,16 @@ export function getExpectedShare({ win, lose }: Chance): number {
 }
 
 /** Returns the first side's expected share of the overall bet. */
-export function getWinChance(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult): number {
-  return getExpectedShare(getBetChance(round, match, result, getOverallBet(result.bets)));
+export function getWinChance(round: PublicRound, result: MatchPlayResult): number {
+  return getExpectedShare(getBetChance(round, result.match, result, getOverallBet(result.bets)));
 }
 
 /** Returns the first side's win chance on the first tee and after each hole that counted in the overall bet. */
-export function listWinChances(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult): number[] {
+export function listWinChances(round: PublicRound, result: MatchPlayResult): number[] {
   const { endIndex, holesLeft } = getOverallBet(result.bets);
   const startingBalls = result.balls.map((ball) => ({ ...ball, isWithdrawn: false }));
-  const chancesBeforeWithdrawals = listHoleChances(round, match, startingBalls, 0, endIndex);
-  const chancesAfterWithdrawals = listHoleChances(round, match, result.balls, 0, endIndex);
+  const chancesBeforeWithdrawals = listHoleChances(round, result.match, startingBalls, 0, endIndex);
+  const chancesAfterWithdrawals = listHoleChances(round, result.match, result.balls, 0, endIndex);
 
   return createRange(0, endIndex - holesLeft).map((holesPlayed) => {
     const isBeforeWithdrawals = result.balls.some((ball) => ball.isWithdrawn && ball.grossScores[holesPlayed]);

@@ -2,7 +2,6 @@ import { joinNames } from '../format-text';
 import { getOverallBet } from '../formats/bets';
 import { getLeadingSide } from '../formats/match-play';
 import type { MatchResult } from '../formats/result';
-import type { Match } from '../rounds/match';
 import { getPlayerNames, type PublicRound } from '../rounds/round';
 import { getWinChance } from './bet-chance';
 
@@ -15,12 +14,11 @@ export interface Favorite {
   percentage: number;
 }
 
-/** Returns the likelier winner of the overall bet, or null unless `match` is match play that is still undecided. */
-export function findFavorite(round: PublicRound, match: Match, result: MatchResult): Favorite | null {
-  if (result.kind !== 'matchPlay' || !('nassau' in match)) return null;
-  if (result.isFinal || getOverallBet(result.bets).isDecided) return null;
-  const edge = getWinChance(round, match, result) - 0.5;
+/** Returns the likelier winner of the overall bet, or null unless `result` is match play that is still undecided. */
+export function findFavorite(round: PublicRound, result: MatchResult): Favorite | null {
+  if (result.kind !== 'matchPlay' || result.isFinal || getOverallBet(result.bets).isDecided) return null;
+  const edge = getWinChance(round, result) - 0.5;
   const percentage = Math.min(50 + Math.round(Math.abs(edge) * 100), MAX_LIVE_PERCENTAGE);
-  const name = percentage === 50 ? null : joinNames(getPlayerNames(round, getLeadingSide(match.sides, edge)));
+  const name = percentage === 50 ? null : joinNames(getPlayerNames(round, getLeadingSide(result.match.sides, edge)));
   return { name, percentage };
 }

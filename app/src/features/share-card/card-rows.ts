@@ -9,7 +9,7 @@ import {
   sumGrossScores,
 } from '@golf/core';
 import type { Side } from '@golf/core';
-import type { MatchViewProps } from '../scoring/match-banner';
+import type { MatchViewProps } from '../scoring/match-status';
 
 export interface CardRow {
   key: string;
@@ -35,7 +35,8 @@ function formatGrossTotals({ round, matchResult }: MatchViewProps, playerIds: st
 }
 
 export function createCardTable(view: MatchViewProps): CardTable {
-  const { round, match, matchResult } = view;
+  const { round, matchResult } = view;
+  const { match } = matchResult;
   const describePlayers = (playerIds: string[]): Pick<CardRow, 'key' | 'name' | 'points'> => ({
     key: playerIds.join(),
     name: joinNames(getPlayerNames(round, playerIds)),
@@ -43,7 +44,7 @@ export function createCardTable(view: MatchViewProps): CardTable {
   });
 
   if (!('standings' in matchResult)) {
-    const rows = ('sides' in match ? match.sides : []).map((playerIds, sideIndex): CardRow => ({
+    const rows = matchResult.match.sides.map((playerIds, sideIndex): CardRow => ({
       ...describePlayers(playerIds),
       side: sideIndex === 0 ? 'A' : 'B',
       rank: null,

@@ -4,11 +4,12 @@ import { Column, Row } from '../../ui/layout';
 import { SlantedFill } from '../../ui/tag';
 import { SPACING } from '../../ui/theme';
 import { getSideFill } from '../rounds/side-colors';
-import type { MatchViewProps } from '../scoring/match-banner';
+import type { MatchViewProps } from '../scoring/match-status';
 import { createCardTable } from './card-rows';
 import { CardText } from './card-text';
 
 const MAX_ROW_COUNT = 5;
+const SHORT_NAME_LENGTH = 24;
 
 const styles = StyleSheet.create({
   header: { paddingRight: SPACING.md },
@@ -17,6 +18,7 @@ const styles = StyleSheet.create({
   marker: { alignSelf: 'stretch', minWidth: SPACING.sm, justifyContent: 'center' },
   rank: { width: 32 },
   name: { flex: 1 },
+  longName: { fontSize: 14, lineHeight: 15 },
   figure: { maxWidth: '40%' },
   points: { width: 48, textAlign: 'right' },
 });
@@ -45,7 +47,11 @@ export function CardStandings(view: MatchViewProps): ReactNode {
               </CardText>
             )}
           </View>
-          <CardText variant="figure" style={styles.name}>
+          <CardText
+            variant="figure"
+            numberOfLines={name.length > SHORT_NAME_LENGTH ? 2 : 1}
+            style={[styles.name, name.length > SHORT_NAME_LENGTH && styles.longName]}
+          >
             {name}
           </CardText>
           <CardText variant="figure" style={styles.figure}>

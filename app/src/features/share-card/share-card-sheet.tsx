@@ -14,7 +14,7 @@ import { Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import type { MatchViewProps } from '../scoring/match-banner';
+import type { MatchViewProps } from '../scoring/match-status';
 import { ShareCard } from './share-card';
 
 const IMAGE_WIDTH_PIXELS = 1080;
@@ -34,7 +34,8 @@ export function ShareCardSheet({ views, onClose }: { views: MatchViewProps[]; on
   // Another player can remove a match while the sheet is open.
   const index = Math.min(selectedIndex, views.length - 1);
   const view = getItem(views, index);
-  const { round, match, matchResult } = view;
+  const { round, matchResult } = view;
+  const { match } = matchResult;
 
   const {
     mutate: shareImage,

@@ -9,7 +9,7 @@ import type { TextVariant } from '../../ui/text';
 import { createThemedStyles, SLANT, SPACING, useColors } from '../../ui/theme';
 import { getSideFill } from '../rounds/side-colors';
 import { HoleStrip } from '../scoring/hole-strip';
-import type { MatchViewProps } from '../scoring/match-banner';
+import type { MatchViewProps } from '../scoring/match-status';
 import { SwingChart } from '../win-chance/swing-chart';
 import { CardStandings } from './card-standings';
 import { CardText } from './card-text';
@@ -17,15 +17,20 @@ import { CardText } from './card-text';
 /** The size in points at which the card is laid out, before it is scaled. */
 const CARD_WIDTH = 360;
 const CARD_HEIGHT = 450;
-const CHART_HEIGHT = 76;
+const CHART_HEIGHT = 68;
 /** An image outlives the year in which it was made, so the year is always shown. */
 const DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+
+const HEADLINE_VARIANTS: { variant: TextVariant; maxLineLength: number }[] = [
+  { variant: 'display', maxLineLength: 20 },
+  { variant: 'title', maxLineLength: 29 },
+];
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.band },
   card: { width: CARD_WIDTH, height: CARD_HEIGHT, paddingVertical: SPACING.md },
   inset: { paddingHorizontal: SPACING.lg },
-  result: { height: 104, marginTop: SPACING.sm, justifyContent: 'center' },
+  result: { height: 116, marginTop: SPACING.sm, justifyContent: 'center' },
   stripe: {
     position: 'absolute',
     top: 0,
@@ -40,30 +45,36 @@ const useStyles = createThemedStyles((colors) => ({
   strip: { marginHorizontal: -SPACING.md },
 }));
 
-/** A longer headline is set smaller, so that the result at its end is not cut off. */
-function getHeadlineLayout(headline: string): { variant: TextVariant; numberOfLines: number } {
-  if (headline.length <= 38) return { variant: 'display', numberOfLines: 2 };
-  return headline.length <= 54 ? { variant: 'title', numberOfLines: 2 } : { variant: 'figure', numberOfLines: 3 };
+/** Sets the winners and the result on a line each. Longer names are set smaller, so that the result is never cut off. */
+function CardHeadline({ headline }: { headline: string }): ReactNode {
+  const lines = headline.replace(/^(.+) (?=(wins?|tie) )/, '$1\n');
+  const lineLength = Math.max(...lines.split('\n').map((line) => line.length));
+  const variant = HEADLINE_VARIANTS.find(({ maxLineLength }) => lineLength <= maxLineLength)?.variant;
+  return (
+    <CardText variant={variant ?? 'figure'} color="onSide" numberOfLines={4}>
+      {variant ? lines : headline}
+    </CardText>
+  );
 }
 
-function CardChart({ round, match, matchResult }: MatchViewProps): ReactNode {
+function CardChart({ round, matchResult }: MatchViewProps): ReactNode {
   const styles = useStyles();
-  if (matchResult.kind === 'matchPlay' && 'nassau' in match) {
+  if (matchResult.kind === 'matchPlay') {
     return (
       <View>
         <View style={styles.strip}>
           <HoleStrip holes={round.holes} outcomes={matchResult.holeOutcomes} />
         </View>
-        <SwingChart round={round} match={match} matchResult={matchResult} height={CHART_HEIGHT} />
+        <SwingChart round={round} matchResult={matchResult} height={CHART_HEIGHT} />
       </View>
     );
   }
-  if (matchResult.kind !== 'vegas' || !('sides' in match)) return null;
+  if (matchResult.kind !== 'vegas') return null;
 
   const swings = [0, ...matchResult.holes.map(([first, second]) => second.value - first.value)];
   const margins = swings.map((_swing, index) => sumNumbers(swings.slice(0, index + 1)));
   const scale = Math.max(1, ...margins.map(Math.abs));
-  const [topName = '', bottomName = ''] = match.sides.map((side) => joinNames(getPlayerNames(round, side)));
+  const [topName = '', bottomName = ''] = matchResult.match.sides.map((side) => joinNames(getPlayerNames(round, side)));
   return (
     <BalanceChart
       values={margins.map((margin) => margin / scale)}
@@ -81,7 +92,8 @@ function CardChart({ round, match, matchResult }: MatchViewProps): ReactNode {
 export function ShareCard({ view, width, ref }: { view: MatchViewProps; width: number; ref?: Ref<View> }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { round, match, matchResult } = view;
+  const { round, matchResult } = view;
+  const { match } = matchResult;
   const scale = width / CARD_WIDTH;
   const fill = getSideFill(findPlayerSide(match, matchResult.leaderIds[0]));
   return (
@@ -100,9 +112,7 @@ export function ShareCard({ view, width, ref }: { view: MatchViewProps; width: n
         <View style={[styles.inset, styles.result, { backgroundColor: colors[fill] }]}>
           <View style={styles.stripe} />
           <CardText color="onSide">{getMatchTitle(match)}</CardText>
-          <CardText color="onSide" {...getHeadlineLayout(matchResult.headline)}>
-            {matchResult.headline}
-          </CardText>
+          <CardHeadline headline={matchResult.headline} />
         </View>
         <View style={[styles.inset, styles.body]}>
           <CardChart {...view} />

@@ -1,11 +1,12 @@
-import { findUserPlayer, getItem, getMatchPlayerIds, type Round, type RoundResult } from '@golf/core';
-import type { MatchViewProps } from '../scoring/match-banner';
+import { findUserPlayer, getMatchPlayerIds, type Round, type RoundResult } from '@golf/core';
+import type { MatchViewProps } from '../scoring/match-status';
 
 /** Lists the round's matches with their results, those that `userId` played first. */
 export function listOwnMatchesFirst(round: Round, result: RoundResult, userId: string): MatchViewProps[] {
   const playerId = findUserPlayer(round, userId)?.id;
-  const isOwn = ({ match }: MatchViewProps): boolean => getMatchPlayerIds(match).some((id) => id === playerId);
-  return round.matches
-    .map((match, index) => ({ round, match, matchResult: getItem(result.matches, index) }))
+  const isOwn = ({ matchResult }: MatchViewProps): boolean =>
+    getMatchPlayerIds(matchResult.match).some((id) => id === playerId);
+  return result.matches
+    .map((matchResult) => ({ round, matchResult }))
     .sort((left, right) => Number(isOwn(right)) - Number(isOwn(left)));
 }

@@ -11,7 +11,7 @@ import { Panel } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { LoadingState, StaleDataBanner } from '../../ui/states';
 import { Text } from '../../ui/text';
-import type { MatchViewProps } from '../scoring/match-banner';
+import type { MatchViewProps } from '../scoring/match-status';
 import { listOwnMatchesFirst } from './order-matches';
 import { StoryPanel } from './story-panel';
 import { StoryTeaser } from './story-teaser';
@@ -41,7 +41,7 @@ function StoryList({
   useRefetchOnChange(queryKey, `${version}/${isPro}`);
 
   const { data, error, isFetching } = query;
-  const items = finalMatches.flatMap(({ match }) => {
+  const items = finalMatches.flatMap(({ matchResult: { match } }) => {
     const story = data?.stories.find(({ matchId }) => matchId === match.id);
     return story ? { story, matchTitle: getMatchTitle(match) } : [];
   });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, SPACING } from '../../ui/theme';
-import type { MatchViewProps } from '../scoring/match-banner';
+import type { MatchViewProps } from '../scoring/match-status';
 import { SwingChart } from './swing-chart';
 
 const CHART_HEIGHT = 96;
@@ -16,12 +16,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
 }));
 
-export function MatchSwing({ round, match, matchResult }: MatchViewProps): ReactNode {
+export function MatchSwing({ round, matchResult }: MatchViewProps & { match?: unknown }): ReactNode {
   const styles = useStyles();
-  if (matchResult.kind !== 'matchPlay' || !('nassau' in match) || matchResult.holesCounted === 0) return null;
+  if (matchResult.kind !== 'matchPlay' || matchResult.holesCounted === 0) return null;
   return (
     <View style={styles.band}>
-      <SwingChart round={round} match={match} matchResult={matchResult} height={CHART_HEIGHT} />
+      <SwingChart round={round} matchResult={matchResult} height={CHART_HEIGHT} />
     </View>
   );
 }

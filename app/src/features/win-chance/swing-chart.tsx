@@ -1,11 +1,10 @@
 import { getItem, getPlayerNames, joinNames, listWinChances } from '@golf/core';
-import type { MatchPlayMatch, MatchPlayResult, PublicRound } from '@golf/core';
+import type { MatchPlayResult, PublicRound } from '@golf/core';
 import type { ReactNode } from 'react';
 import { BalanceChart } from '../../ui/balance-chart';
 
 interface SwingChartProps {
   round: PublicRound;
-  match: MatchPlayMatch;
   matchResult: MatchPlayResult;
   height: number;
 }
@@ -15,9 +14,10 @@ function formatPercentage(chance: number): string {
 }
 
 /** The win chance from the first tee to the last hole counted, for a `band` background. */
-export function SwingChart({ round, match, matchResult, height }: SwingChartProps): ReactNode {
-  const chances = listWinChances(round, match, matchResult);
-  const nameSide = (sideIndex: number): string => joinNames(getPlayerNames(round, getItem(match.sides, sideIndex)));
+export function SwingChart({ round, matchResult, height }: SwingChartProps): ReactNode {
+  const chances = listWinChances(round, matchResult);
+  const nameSide = (sideIndex: number): string =>
+    joinNames(getPlayerNames(round, getItem(matchResult.match.sides, sideIndex)));
   const range = `between ${formatPercentage(Math.min(...chances))} and ${formatPercentage(Math.max(...chances))}`;
   return (
     <BalanceChart

@@ -5,7 +5,7 @@ import { Row } from '../../ui/layout';
 import { SlantedFill } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import type { MatchViewProps } from '../scoring/match-banner';
+import type { MatchViewProps } from '../scoring/match-status';
 
 const styles = StyleSheet.create({
   tag: { maxWidth: '55%', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs },
@@ -13,8 +13,8 @@ const styles = StyleSheet.create({
 });
 
 /** The favourite's chance in an undecided match-play match. A long name is cut short; the figure never is. */
-export function WinChanceTag({ round, match, matchResult }: MatchViewProps): ReactNode {
-  const favorite = findFavorite(round, match, matchResult);
+export function WinChanceTag({ round, matchResult }: MatchViewProps & { match?: unknown }): ReactNode {
+  const favorite = findFavorite(round, matchResult);
   if (!favorite) return null;
   const { name, percentage } = favorite;
   const label = name === null ? 'Win chance: even' : `Win chance: ${name} ${percentage}%`;
