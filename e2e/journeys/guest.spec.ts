@@ -12,7 +12,13 @@ import {
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { openPerson } from '../support/friend-actions';
-import { enterHole, getMatchStatus, pickCourseAndTee, startSinglesMatch } from '../support/round-actions';
+import {
+  enterHole,
+  getMatchStatus,
+  pickCourseAndTee,
+  selectMenuItem,
+  startSinglesMatch,
+} from '../support/round-actions';
 import { signUp } from '../support/sign-up';
 
 /** The host loses 10&8 to the guest Pat. */
@@ -32,9 +38,9 @@ test('journey: guest', async ({ openPhone, server }) => {
   await test.step('the host adds a past guest and shows their link', async () => {
     await pickCourseAndTee(hostPage, 'Gorse Point', NEUTRAL_COURSE.tees[0].name);
     await tapButton(hostPage, /^Pat Past guest/);
+    await expect(hostPage.getByRole('heading', { name: 'Friends and past guests' })).toBeHidden();
     await startSinglesMatch(hostPage);
-    await tapButton(hostPage, 'Round menu');
-    await tapButton(hostPage, /^Guest links/);
+    await selectMenuItem(hostPage, 'Guest links');
     await tapButton(hostPage.getByRole('dialog'), /^Pat/);
     await hostPage.getByTestId('link-url').waitFor();
     await captureScreen(hostPage, 'guest-link');

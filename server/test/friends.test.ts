@@ -34,7 +34,7 @@ describe('search', () => {
     expect(await searchIds(alex, text)).toEqual([jose.id]);
   });
 
-  test.each(['', '%', '_', '\\', '🏌️'])('"%s" matches nobody', async (text) => {
+  test.each(['', '%', '_', '\\', '🏌️', "q:* | !'(", '㌖'.repeat(64)])('"%s" matches nobody', async (text) => {
     expect(await searchIds(alex, text)).toEqual([]);
   });
 

@@ -117,6 +117,11 @@ describe('claim links', () => {
     expect((await pat.get(`/guests/claims/${token}`)).body).toEqual(preview);
   });
 
+  test('the preview refuses a player who has played against the guest', async () => {
+    const { token } = (await requestClaimLink(host)).body;
+    expect((await sam.get(`/guests/claims/${token}`)).status).toBe(409);
+  });
+
   test('a player who is not the host gets no claim link', async () => {
     expect((await requestClaimLink(sam)).status).toBe(404);
   });

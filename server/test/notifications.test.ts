@@ -96,6 +96,11 @@ describe('inbox', () => {
     expect(await fetchInboxItems(sam)).toEqual([]);
   });
 
+  test('an answered request no longer counts as unread', async () => {
+    await makeFriends(alex, sam);
+    expect((await sam.get('/notifications/unread')).body).toEqual({ unreadCount: 0 });
+  });
+
   test('pages list every item once, newest first', async () => {
     await storeNotifications(45);
     const firstPage = (await sam.get('/notifications')).body;

@@ -1,5 +1,6 @@
 import { ANONYMOUS_PLAYER_NAME, SOCKET_REFUSED_CODE } from '@golf/core';
 import { createAccount } from './support/clients';
+import { addMembers, createEvent, planRound, startPlannedRound } from './support/events';
 import { makeFriends } from './support/friends';
 import { createRound, fetchSnapshot, finishRound, playSinglesHoles } from './support/rounds';
 import { subscribeToChannel } from './support/sockets';
@@ -84,6 +85,16 @@ describe('deletion', () => {
     expect(await listTablesContaining('quillon')).toEqual(expect.arrayContaining(['rounds', 'notifications']));
     await deleteAccount(leaver);
     expect(await listTablesContaining('quillon')).toEqual([]);
+  });
+
+  test('no table holds the name of an event’s former owner', async () => {
+    const leaver = await createAccount(server, 'Xanthippe', { isPro: true });
+    const event = await addMembers(leaver, await createEvent(leaver), [sam]);
+    const plannedEvent = await planRound(leaver, event, { lineups: [[['Xanthippe'], ['Sam']]] });
+    await playSinglesHoles(leaver, await startPlannedRound(leaver, plannedEvent), 'AAAAAAAAAA========');
+    expect(await listTablesContaining('Xanthippe')).toContain('rounds');
+    await deleteAccount(leaver);
+    expect(await listTablesContaining('Xanthippe')).toEqual([]);
   });
 
   test('a round that nobody else can open is deleted, with its guests', async () => {

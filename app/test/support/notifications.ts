@@ -14,8 +14,3 @@ export function createTestNotifications(overrides = {}) {
 }
 
 export const notifications = createTestNotifications();
-
-// Component tests run without a server, so the inbox's socket never connects.
-globalThis.WebSocket = class {
-  close() {}
-};

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema } from '../input/schemas';
-import { LIMITS } from '../limits';
 import type { PlayerCandidate } from '../rounds/new-player';
 
+export const MAX_PEOPLE_SEARCH_LENGTH = 64;
 const MAX_REPORT_DETAILS_LENGTH = 500;
 
-export const peopleSearchSchema = z.object({ text: createOptionalTextSchema(LIMITS.titleLength) });
+export const peopleSearchSchema = z.object({ text: createOptionalTextSchema(MAX_PEOPLE_SEARCH_LENGTH) });
 
 export const friendRequestAnswerSchema = z.object({ status: z.enum(['accepted', 'declined']) });
 

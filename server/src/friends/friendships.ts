@@ -4,6 +4,7 @@ import type { Knex } from 'knex';
 import { getUser } from '../accounts/users';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit';
 import { createNotification, withdrawNotifications } from '../notifications/create-notification';
+import { markPathsRead } from '../notifications/inbox';
 import type { Services } from '../services';
 import { hasBlock } from './blocks';
 import { createPersonNotFoundError } from './people';
@@ -88,6 +89,7 @@ export function answerFriendRequest(
     const request = await lockPair(trx, userId, requesterId);
     if (request?.addressee_id !== userId) throw new ApiError('notFound', 'That request is no longer open.');
     if (request.status === 'accepted') return;
+    await markPathsRead(trx, userId, [`/friend/${requesterId}`]);
     if (status === 'accepted') await acceptRequest(services, trx, request);
     else await trx('friendships').where('id', request.id).update({ status });
   });

@@ -59,20 +59,19 @@ export async function listPeople(db: Knex, userId: string): Promise<Person[]> {
 
 /** Each word of `text` must start a word of the name or username. An exact username comes first, then people the user knows. */
 export async function searchAccounts(db: Knex, userId: string, text: string): Promise<AccountPerson[]> {
-  // Normalized words hold only letters and digits, so they cannot contain a LIKE wildcard.
+  // Normalized words hold only letters and digits, so they cannot contain a tsquery operator.
   const words = normalizeSearchText(text).split(' ').filter(Boolean);
   const rows = await queryRows<{ person: AccountPerson }>(
     db,
     `select ${ACCOUNT_JSON} as person from ${ACCOUNT_TABLES}
      where users.id <> :userId and ${IS_NOT_BLOCKED}
-       and (lower(username) = :username or (:hasWords and ' ' || search_text like all(:patterns)))
+       and (lower(username) = :username or search_words @@ cast(:prefixQuery as tsquery))
      order by lower(username) = :username desc, relationship is null, search_text
      limit ${MAX_SEARCH_RESULT_COUNT}`,
     {
       userId,
       username: text.replace(/^@/, '').toLowerCase(),
-      hasWords: words.length > 0,
-      patterns: words.map((word) => `% ${word}%`),
+      prefixQuery: words.length > 0 ? words.map((word) => `${word}:*`).join(' & ') : null,
     },
   );
   return rows.map((row) => row.person);

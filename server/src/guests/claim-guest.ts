@@ -3,7 +3,7 @@ import type { Knex } from 'knex';
 import { getUser } from '../accounts/users';
 import { createFriendship } from '../friends/friendships';
 import { createNotification } from '../notifications/create-notification';
-import { markRoundItemsRead } from '../notifications/inbox';
+import { markPathsRead } from '../notifications/inbox';
 import { saveRound } from '../rounds/save-round';
 import { lockRound } from '../rounds/storage';
 import type { Services } from '../services';
@@ -11,14 +11,22 @@ import { resolveClaim, type HistoryClaim, type RoundClaim } from './claim-links'
 import { listGuestRoundIds } from './guest-rounds';
 import { createUnknownLinkError } from './personal-links';
 
+function createFellowPlayerError(guestName: string): ApiError {
+  return new ApiError('conflict', `You and ${guestName} are on the same card. This link is for them to open.`);
+}
+
 export async function previewClaim(services: Services, token: string, userId: string): Promise<GuestClaimPreview> {
-  const claim = await resolveClaim(services.db, token, userId, services.clock.now());
-  if (claim.scope === 'round') return { guestName: claim.guestName, hostName: null, roundCount: 1 };
-  return {
-    guestName: claim.guestName,
-    hostName: (await getUser(services, claim.hostId)).displayName,
-    roundCount: (await listGuestRoundIds(services.db, claim.guestId)).length,
-  };
+  const { db, clock } = services;
+  const claim = await resolveClaim(db, token, userId, clock.now());
+  const roundIds = claim.scope === 'history' ? await listGuestRoundIds(db, claim.guestId) : [claim.roundId];
+  const sharedRound = await db('rounds')
+    .whereIn('id', roundIds)
+    .whereRaw(`(summary -> 'players')::jsonb @> ?`, [JSON.stringify([{ userId }])])
+    .first('id');
+  if (sharedRound) throw createFellowPlayerError(claim.guestName);
+
+  const host = claim.scope === 'history' && claim.hostId !== userId ? await getUser(services, claim.hostId) : null;
+  return { guestName: claim.guestName, hostName: host?.displayName ?? null, roundCount: roundIds.length };
 }
 
 /** The player keeps the name and handicap index that the round's matches were agreed with. */
@@ -33,12 +41,7 @@ async function assignPlayer(
   const { round } = previous;
   const claimedPlayer = round.players.find((player) => player.userId === null && isClaimedPlayer(player));
   if (!claimedPlayer) throw createUnknownLinkError();
-  if (findUserPlayer(round, userId)) {
-    throw new ApiError(
-      'conflict',
-      `You’re already on the card at ${round.courseName}, next to ${claimedPlayer.name}. This link is for them to open.`,
-    );
-  }
+  if (findUserPlayer(round, userId)) throw createFellowPlayerError(claimedPlayer.name);
   const players = round.players.map((player) =>
     player === claimedPlayer ? { ...player, userId, guestId: null } : player,
   );
@@ -88,8 +91,9 @@ export function claimGuest(services: Services, token: string, userId: string): P
       claim.scope === 'history'
         ? await claimHistory(services, trx, claim, user)
         : await claimRound(services, trx, claim, user);
+    const roundPaths = roundIds.map((roundId) => `/round/${roundId}`);
     // Results from before the claim are not news.
-    await markRoundItemsRead(trx, userId, roundIds);
+    await markPathsRead(trx, userId, roundPaths);
     return roundIds;
   });
 }

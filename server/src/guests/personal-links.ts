@@ -1,11 +1,10 @@
 import { ApiError, type GuestLinkTarget, type Round, type RoundPlayer } from '@golf/core';
 import type { Knex } from 'knex';
-import { canScoreEventRound } from '../events/round-access';
 import type { RoundChange } from '../feature';
 import { isFollowCodeValid } from '../follow/follow-codes';
 import { createLinkToken } from '../http/link-token';
 import { reauthorizeSockets } from '../realtime/publish';
-import { listMemberIds } from '../rounds/members';
+import { canEditRound, requireRoundEditAccess } from '../rounds/access';
 import { getRoundChannel } from '../rounds/save-round';
 import { getStoredRound, lockRound } from '../rounds/storage';
 import type { Services } from '../services';
@@ -26,11 +25,6 @@ function listGuestPlayers(round: Round | undefined): RoundPlayer[] {
   return round?.players.filter((player) => player.userId === null) ?? [];
 }
 
-/** A link scores, so an event member who may only watch the round cannot issue one. */
-async function canIssueLinks(db: Knex, round: Round, userId: string): Promise<boolean> {
-  return listMemberIds(round).includes(userId) || canScoreEventRound(db, round, userId);
-}
-
 /** Returns the token of the link that `issuerId` hands to the guest. Each issuer has a token of their own. */
 export function issuePersonalLink(
   { db, clock }: Services,
@@ -39,8 +33,7 @@ export function issuePersonalLink(
 ): Promise<string> {
   return db.transaction(async (trx) => {
     const { round, followCode } = await lockRound(trx, roundId);
-    if (!(await canIssueLinks(trx, round, issuerId)))
-      throw new ApiError('forbidden', 'Only this round’s players and organizers can hand out guest links.');
+    await requireRoundEditAccess(trx, round, { type: 'user', userId: issuerId });
     if (!listGuestPlayers(round).some((player) => player.id === playerId))
       throw new ApiError('notFound', 'That player isn’t a guest in this round.');
     if (!followCode || !isFollowCodeValid(followCode, clock.now()))
@@ -73,7 +66,7 @@ export async function resolvePersonalLink(
   if (!link || !isFollowCodeValid(link, now)) throw createUnknownLinkError();
 
   const { round } = await getStoredRound(db, link.roundId);
-  if (!(await canIssueLinks(db, round, link.issuerId))) throw createUnknownLinkError();
+  if (!(await canEditRound(db, round, { type: 'user', userId: link.issuerId }))) throw createUnknownLinkError();
   return { ...link, round };
 }
 

@@ -31,8 +31,7 @@ export async function markItemsRead(db: Knex, userId: string, newestId: string):
   await queryInbox(db, userId).whereRaw('not is_read').where('id', '<=', newestId).update({ is_read: true });
 }
 
-/** Marks the rounds' notifications as read, which also keeps them from being shown on devices. */
-export async function markRoundItemsRead(db: Knex, userId: string, roundIds: readonly string[]): Promise<void> {
-  const paths = roundIds.map((roundId) => `/round/${roundId}`);
-  await queryInbox(db, userId).whereIn('path', paths).update({ is_read: true });
+/** Marks the items that open one of `paths` as read, which also keeps them from being shown on devices. */
+export async function markPathsRead(db: Knex, userId: string, paths: readonly string[]): Promise<void> {
+  await queryInbox(db, userId).whereRaw('not is_read').whereIn('path', paths).update({ is_read: true });
 }

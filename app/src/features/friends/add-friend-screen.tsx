@@ -1,4 +1,4 @@
-import { LIMITS } from '@golf/core';
+import { MAX_PEOPLE_SEARCH_LENGTH } from '@golf/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactNode } from 'react';
@@ -56,7 +56,7 @@ export function AddFriendScreen(): ReactNode {
         label="Name or username"
         value={typedText}
         onChangeText={setTypedText}
-        maxLength={LIMITS.titleLength}
+        maxLength={MAX_PEOPLE_SEARCH_LENGTH}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { NetworkError } from '../../api/errors';
 import { Button, IconButton } from '../../ui/button';
 import { formatDate } from '../../ui/format-date';
@@ -11,6 +12,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
+import { SPACING } from '../../ui/theme';
 import { showError } from '../../ui/toasts';
 import { RoundReport } from '../result/round-report';
 import type { OpenRound } from '../rounds/round-gate';
@@ -23,6 +25,8 @@ interface GuestMenuProps {
   onShowResult(): void;
   onClaim(): void;
 }
+
+const styles = StyleSheet.create({ badge: { marginRight: SPACING.md } });
 
 function GuestMenu({ guestName = 'a guest', onShowResult, onClaim }: GuestMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -56,7 +60,7 @@ export function GuestRoundView({ openRound, token }: { openRound: OpenRound; tok
   // Claiming ends the link, so its queue must be empty first.
   const openClaimScreen = async (): Promise<void> => {
     if (syncedRound.pendingOpCount > 0) await syncedRound.restartSync();
-    if (syncedRound.pendingOpCount === 0) router.replace(`/claim/${token}`);
+    if (syncedRound.pendingOpCount === 0) router.push(`/claim/${token}`);
     else showError(new NetworkError('Your scores haven’t been sent yet. Try again when you have a signal.'));
   };
 
@@ -76,10 +80,14 @@ export function GuestRoundView({ openRound, token }: { openRound: OpenRound; tok
     <Screen
       overline={formatDate(round.date)}
       title={round.courseName}
-      actions={<SyncBadge syncedRound={syncedRound} />}
+      actions={
+        <View style={styles.badge}>
+          <SyncBadge syncedRound={syncedRound} />
+        </View>
+      }
       footer={
         <Row>
-          <Button label="Edit scores" variant="secondary" isFlexible onPress={() => setIsResultShown(false)} />
+          <Button label="Edit scores" variant="secondary" onPress={() => setIsResultShown(false)} />
           <Button label="Keep my results" isFlexible onPress={openClaimScreen} />
         </Row>
       }

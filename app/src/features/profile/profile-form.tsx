@@ -1,5 +1,5 @@
 import { formatHandicapIndex, handicapIndexTextSchema, profileSchema } from '@golf/core';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useAccount, useSessionStore, useUser } from '../../account/context';
 import { readJson } from '../../api/client';
 import { Banner } from '../../ui/banner';
@@ -10,7 +10,13 @@ import { Column } from '../../ui/layout';
 
 const profileFormSchema = profileSchema.extend({ handicapIndex: handicapIndexTextSchema });
 
-export function ProfileForm({ submitLabel, onSaved }: { submitLabel: string; onSaved?(): void }): ReactNode {
+interface ProfileFormProps {
+  submitLabel: string;
+  onSaved?(): void;
+  onDirtyChange?(isDirty: boolean): void;
+}
+
+export function ProfileForm({ submitLabel, onSaved, onDirtyChange }: ProfileFormProps): ReactNode {
   const { api } = useAccount();
   const sessionStore = useSessionStore();
   const { username, displayName, handicapIndex } = useUser();
@@ -26,6 +32,8 @@ export function ProfileForm({ submitLabel, onSaved }: { submitLabel: string; onS
       onSaved?.();
     },
   });
+  const { isDirty } = form.formState;
+  useEffect(() => void onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
   return (
     <Column gap="lg">
       <FormField

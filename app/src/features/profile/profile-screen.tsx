@@ -21,6 +21,15 @@ import { HandicapCard } from './handicap-card';
 import { ProfileForm } from './profile-form';
 import { ReminderSection } from './reminder-section';
 
+function EditProfileSheet({ onClose }: { onClose(): void }): ReactNode {
+  const [isDirty, setIsDirty] = useState(false);
+  return (
+    <Sheet title="Edit profile" hasUnsavedInput={isDirty} onClose={onClose}>
+      <ProfileForm submitLabel="Save" onSaved={onClose} onDirtyChange={setIsDirty} />
+    </Sheet>
+  );
+}
+
 export function ProfileScreen(): ReactNode {
   const { refreshUser } = useAccount();
   const user = useUser();
@@ -47,11 +56,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow icon={Trash} title="Delete account" isDestructive onPress={() => setOpenSheet('delete')} />
         </Panel>
       </Section>
-      {openSheet === 'edit' && (
-        <Sheet title="Edit profile" hasUnsavedInput onClose={closeSheet}>
-          <ProfileForm submitLabel="Save" onSaved={closeSheet} />
-        </Sheet>
-      )}
+      {openSheet === 'edit' && <EditProfileSheet onClose={closeSheet} />}
       {openSheet === 'delete' && <DeleteAccountSheet onClose={closeSheet} />}
     </Screen>
   );
