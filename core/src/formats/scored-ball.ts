@@ -28,10 +28,10 @@ export function createScoredBalls(round: PublicRound, match: Match, cards: Map<s
 
   return balls.map((ball, ballIndex) => {
     const ballCards = getItem(cardsByBall, ballIndex);
-    const { pars, holeRanks } = getItem(ballCards, 0);
+    const { pars, holeRanks, grossScores: ownScores } = getItem(ballCards, 0);
     const { playingHandicap, unroundedPlayingHandicap, parAdjustment, strokeCount } = getItem(handicaps, ballIndex);
     const strokes = allocateStrokes(strokeCount, holeRanks);
-    const grossScores = getGrossScores(round, ball.id);
+    const grossScores = ballCards.length === 1 ? ownScores : getGrossScores(round, ball.id);
     const netScores = grossScores.map((gross, holeIndex) =>
       gross === null || gross === PICKED_UP ? OUT_OF_HOLE : gross - getItem(strokes, holeIndex),
     );

@@ -2,7 +2,8 @@ import { getItem, sumNumbers } from '../collections';
 import type { Tee } from '../courses/tee';
 import { COURSE_HANDICAP_DENOMINATOR, getCourseHandicapNumerator, roundFraction } from '../handicaps/course-handicap';
 import { rankHoleHandicaps } from '../handicaps/stroke-allocation';
-import { getTee, type Player, type PublicRound } from './round';
+import { getGrossScores } from './ball';
+import { getTee, type Gross, type Player, type PublicRound } from './round';
 
 interface TeeLayout {
   /** In playing order, like `holeRanks`. */
@@ -16,6 +17,8 @@ export interface PlayerCard extends TeeLayout {
   player: Player;
   courseHandicap: number;
   courseHandicapNumerator: number;
+  /** The entries of the player's own ball. */
+  grossScores: Gross[];
 }
 
 function createTeeLayout(tee: Tee, holes: readonly number[]): TeeLayout {
@@ -40,6 +43,7 @@ export function createPlayerCards(round: PublicRound): Map<string, PlayerCard> {
       totalPar: layout.totalPar,
       courseHandicap: roundFraction(courseHandicapNumerator, COURSE_HANDICAP_DENOMINATOR),
       courseHandicapNumerator,
+      grossScores: getGrossScores(round, player.id),
     });
   }
   return cards;

@@ -1,10 +1,10 @@
 import { getSideOfLead } from '@golf/core';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { memoByValue } from '../../ui/memo-by-value';
 import { SlantedFill } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { createThemedStyles, SPACING } from '../../ui/theme';
 import { getSideFill } from '../rounds/side-colors';
 
 interface HoleStripProps {
@@ -16,13 +16,20 @@ interface HoleStripProps {
 
 const OFFSET = 3;
 
-const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: SPACING.xxs, paddingVertical: OFFSET },
+const useStyles = createThemedStyles((colors) => ({
+  strip: {
+    flexDirection: 'row',
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: OFFSET + SPACING.xs,
+    backgroundColor: colors.band,
+  },
   cell: { flex: 1, height: 18, alignItems: 'center', justifyContent: 'center' },
   number: { fontSize: 12, letterSpacing: 0 },
-});
+}));
 
 const HoleCell = memo(function HoleCell({ hole, outcome }: { hole: number; outcome: number | undefined }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={[styles.cell, { top: -Math.sign(outcome ?? 0) * OFFSET }]}>
       {outcome !== undefined && <SlantedFill color={getSideFill(getSideOfLead(outcome))} />}
@@ -40,6 +47,7 @@ const HoleCell = memo(function HoleCell({ hole, outcome }: { hole: number; outco
 
 /** The first side's holes are raised and the second side's lowered, so that colour is not the only cue. */
 export const HoleStrip = memoByValue(function HoleStrip({ holes, outcomes }: HoleStripProps): ReactNode {
+  const styles = useStyles();
   const countHoles = (sign: number): number => outcomes.filter((outcome) => Math.sign(outcome) === sign).length;
   return (
     <View

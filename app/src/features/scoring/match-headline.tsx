@@ -4,7 +4,7 @@ import { Text } from '../../ui/text';
 import { MAX_CONTENT_WIDTH, TYPOGRAPHY } from '../../ui/theme';
 
 /** The display face's mean glyph width, as a fraction of the font size. */
-const GLYPH_WIDTH = 0.42;
+const GLYPH_WIDTH = 0.39;
 const MIN_FONT_SIZE = 28;
 const REDUCED_NAME_SCALE = 0.7;
 

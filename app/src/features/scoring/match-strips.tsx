@@ -19,8 +19,8 @@ interface Figure {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strips: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, backgroundColor: colors.band },
-  figures: { flexDirection: 'row', gap: SPACING.xxs },
+  strips: { minHeight: 30, backgroundColor: colors.band },
+  figures: { flexDirection: 'row', gap: SPACING.xxs, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
   figure: {
     flexGrow: 1,
     flexShrink: 1,
@@ -85,6 +85,7 @@ export function MatchStrips({ round, matchResult }: MatchViewProps): ReactNode {
   const figures = listFigures({ round, matchResult });
   return (
     <View style={useStyles().strips}>
+      {figures.length > 0 && <FigureStrip figures={figures} />}
       {matchResult.kind === 'matchPlay' && <HoleStrip holes={round.holes} outcomes={matchResult.holeOutcomes} />}
       {matchResult.kind === 'vegas' && (
         <HoleStrip
@@ -92,7 +93,6 @@ export function MatchStrips({ round, matchResult }: MatchViewProps): ReactNode {
           outcomes={matchResult.holes.map(([first, second]) => second.value - first.value)}
         />
       )}
-      {figures.length > 0 && <FigureStrip figures={figures} />}
     </View>
   );
 }

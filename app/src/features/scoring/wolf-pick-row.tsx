@@ -16,7 +16,7 @@ interface WolfPickRowProps {
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxs },
   waiting: { backgroundColor: colors.warningSurface },
-  wolf: { flex: 1 },
+  wolf: { minWidth: 48, maxWidth: '27%', paddingRight: SPACING.xs },
   choice: {
     flex: 1,
     justifyContent: 'center',

@@ -24,6 +24,7 @@ function isAtStake({ lead, holesLeft }: Bet): boolean {
 function describeMatchPlayStake(round: PublicRound, result: MatchPlayResult): string {
   const { match } = result;
   const openBets = result.bets.filter((bet) => !bet.isDecided && bet.startIndex <= result.holesCounted);
+  if (openBets.length === 0) return 'no bet in play';
   const betsAtStake = openBets.filter(isAtStake);
   const mainBet = betsAtStake.find((bet) => bet.origin === 'original') ?? betsAtStake[0];
   if (mainBet) {
