@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   balanceTeams,
   bonusesTextSchema,
-  changePlanDetails,
+  changePlanSeries,
   createPlannedRoundSetup,
+  findOutdatedMatchupsNote,
   findPlanError,
   getMeanHandicap,
   getTeeTime,
@@ -62,7 +63,11 @@ describe('editing a plan', () => {
   });
 
   test('skins matches follow the groups', () => {
-    const plan = changePlanDetails(createPlan('bestBall', 'm0 m1 v m2 m3', 'm4 v m5'), { format: 'skins' }, randomUUID);
+    const [plan] = changePlanSeries(
+      [createPlan('bestBall', 'm0 m1 v m2 m3', 'm4 v m5')],
+      { format: 'skins' },
+      randomUUID,
+    );
     expect(describeMatchups(moveToGroup(plan, ['m3'], 1, randomUUID))).toEqual(['skins: m0 m1 m2', 'skins: m4 m5 m3']);
   });
 
@@ -71,7 +76,7 @@ describe('editing a plan', () => {
     ['stableford', ['stableford: m0 m1 m2 m3']],
     ['singles', []],
   ])('changing best-ball to %s leaves %j', (format, expected) => {
-    const plan = changePlanDetails(createPlan('bestBall', 'm0 m1 v m2 m3'), { format }, randomUUID);
+    const [plan] = changePlanSeries([createPlan('bestBall', 'm0 m1 v m2 m3')], { format }, randomUUID);
     expect(describeMatchups(plan)).toEqual(expected);
   });
 
@@ -84,6 +89,17 @@ describe('editing a plan', () => {
     const groups = [null, '09:30', null].map((teeTime) => ({ teeTime, memberIds: [] }));
     const plan = { firstTeeTime: '08:52', teeIntervalMinutes: 9, groups };
     expect([0, 1, 2].map((groupIndex) => getTeeTime(plan, groupIndex))).toEqual(['08:52', '09:30', '09:10']);
+  });
+
+  test('moving a week moves the later weeks by as many days', () => {
+    const plans = ['2027-05-01', '2027-05-08'].map((date) => ({ ...event.rounds[0], date }));
+    const movedPlans = changePlanSeries(plans, { date: '2027-05-04' }, randomUUID);
+    expect(movedPlans.map((plan) => plan.date)).toEqual(['2027-05-04', '2027-05-11']);
+  });
+
+  test('the organizer is told about members who are in no round', () => {
+    const rounds = [createPlan('bestBall', 'm0 m1 v m2 m3', 'm4 v m5')];
+    expect(findOutdatedMatchupsNote({ ...event, rounds })).toBe('In none of the coming rounds: Player 6 & Player 7.');
   });
 
   test('weekly dates keep their weekday across a leap day and a clock change', () => {

@@ -57,16 +57,18 @@ test('two phones start a planned round from Home with no signal, and their cards
   openPhone,
   server,
 }) => {
-  const { alex, sam } = await createPlannedEvent(server);
+  const { alex, sam, event } = await createPlannedEvent(server);
   const pages = [await openPhone(alex), await openPhone(sam)];
   for (const page of pages) {
     await expect(page.getByRole('button', { name: 'Start Round 1' })).toBeVisible();
     await captureScreen(page, 'event-home');
     await enableAirplaneMode(page);
-    await page.reload();
     await tapButton(page, 'Start Round 1');
   }
   await enterHole(pages[0], 1, { Sam: 3 });
+  await expect(getMatchStatus(pages[1])).toBeVisible();
+  await pages[1].goto(`/event/${event.id}`);
+  await tapButton(pages[1], 'Score Round 1');
   await enterHole(pages[1], 1, { Kit: 5 });
 
   for (const page of pages) await disableAirplaneMode(page);

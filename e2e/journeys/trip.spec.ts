@@ -130,6 +130,7 @@ test('journey: trip', async ({ openPhone, server }) => {
     await page.goto(`/event/${id}`);
     await expect(getCupScore(page, 'Gorse', '5')).toBeVisible();
     await expect(page.getByTestId('event-story')).toContainText('Thistles');
+    await expect(page.getByRole('button', { name: /^Score Round/ })).toBeHidden();
     await captureScreen(page, 'event-standings');
   });
 

@@ -75,6 +75,7 @@ describe('a round started offline from an older plan', () => {
     await savePlans(alex, event, [setSubstitute(event.rounds[0], getMemberId(event, 'Kit'), createGuest('Robin'))]);
     const { round } = await startPlannedRound(sam, event);
     expect(round.players.map((player) => player.name)).toEqual(['Sam', 'Kit']);
+    expect((await fetchEvent(alex, event)).rounds[0].substitutes).toEqual([]);
   });
 
   test('becomes an ordinary round when the event was deleted', async () => {
@@ -97,6 +98,14 @@ describe('a started round', () => {
     const { alex, sam, event } = await createPlannedEvent(server);
     const jo = await addAccount(alex, event, 'organizer');
     expect((await playSinglesHoles(jo, await startPlannedRound(sam, event), 'A')).status).toBe(200);
+  });
+
+  test('updates its tee sheet when a player changes group on the scorecard', async () => {
+    const { sam, event } = await createPlannedEvent(server);
+    const { id, playerIds } = await startPlannedRound(sam, event);
+    await sendOps(sam, id, [createOp({ type: 'updatePlayer', playerId: playerIds[1], changes: { group: 2 } })]);
+    const { groups } = (await fetchEvent(sam, event)).rounds[0];
+    expect(groups.map((group) => group.memberIds)).toEqual([[playerIds[0]], [playerIds[1]]]);
   });
 
   test('cannot be deleted by the player who started it', async () => {

@@ -1,11 +1,12 @@
 export * from './event';
 export * from './event-formats';
 export * from './limits';
-export { measureMatchups, type MatchupFigures } from './matchups/figures';
+export { measureMatchups } from './matchups/figures';
 export * from './matchups/generate';
 export * from './plan-editing';
 export * from './plan-validation';
 export * from './planned-round';
+export * from './played-plan';
 export * from './replies';
 export * from './requests';
 export * from './roster-text';

@@ -1,8 +1,10 @@
 import { hasDuplicates } from '../collections';
+import { joinNames } from '../format-text';
 import { isOneBallFormat } from '../rounds/match';
 import { findSetupError } from '../sync/setup-ops';
-import { getEventMember, listCurrentMembers, type GolfEvent } from './event';
-import { listPlayingMemberIds, type Matchup, type RoundPlan } from './planned-round';
+import { getEventMember, listCurrentMembers, type EventMember, type GolfEvent } from './event';
+import { hasSides } from './event-formats';
+import { isAwaitingStart, listPlayingMemberIds, type Matchup, type RoundPlan } from './planned-round';
 import { createPlannedRoundSetup } from './round-setup';
 
 /** Returns a member whose matchups need them to play more than one ball. */
@@ -40,4 +42,25 @@ export function isTeamMatchup(event: GolfEvent, matchup: Matchup): boolean {
     ...new Set(side.map((memberId) => getEventMember(event, memberId).teamId)),
   ]);
   return teamIds.length === matchup.sides.length && !teamIds.includes(null) && !hasDuplicates(teamIds);
+}
+
+function describeMembers(members: EventMember[]): string {
+  return members.length > 3 ? `${members.length} people` : joinNames(members.map((member) => member.name));
+}
+
+/** Returns a user-facing note when the people or teams have changed since the matchups were made, or null. */
+export function findOutdatedMatchupsNote(event: GolfEvent): string | null {
+  const plans = event.rounds.filter((plan) => isAwaitingStart(plan) && plan.groups.length > 0);
+  const sidedMatchups = plans.filter((plan) => hasSides(plan.format)).flatMap((plan) => plan.matchups);
+  if (event.scoringMode === 'teamMatch' && sidedMatchups.some((matchup) => !isTeamMatchup(event, matchup)))
+    return 'Some matches aren’t one team against another.';
+
+  const listedIds = new Set(plans.flatMap((plan) => [...listPlayingMemberIds(plan), ...plan.absentMemberIds]));
+  const unlistedMembers = listCurrentMembers(event).filter((member) => !listedIds.has(member.id));
+  const unassignedMembers = unlistedMembers.filter((member) => member.teamId === null);
+  if (event.scoringMode === 'teamMatch' && unassignedMembers.length > 0)
+    return `Not on a team, so left out: ${describeMembers(unassignedMembers)}.`;
+  return plans.length > 0 && unlistedMembers.length > 0
+    ? `In none of the coming rounds: ${describeMembers(unlistedMembers)}.`
+    : null;
 }

@@ -77,7 +77,7 @@ export type RoundPlan = z.infer<typeof roundPlanSchema>;
 export interface PlannedRound extends RoundPlan {
   /** The id under which any phone starts the round. Deleting the round assigns a new one. */
   roundId: string;
-  /** Null until the round is started. From then on the round, not the plan, says who plays whom. */
+  /** Null until the round is started. From then on the plan follows the round and cannot be edited. */
   roundStatus: RoundStatus | null;
 }
 

@@ -67,11 +67,20 @@ export function canKeepMatchups(plan: RoundPlan, changedPlan: RoundPlan): boolea
   return hasSides(plan.format) && getSideSize(plan) === getSideSize(changedPlan);
 }
 
-export function changePlanDetails(plan: RoundPlan, changes: Partial<PlanDetails>, createId: IdFactory): RoundPlan {
+function changePlanDetails(plan: RoundPlan, changes: Partial<PlanDetails>, createId: IdFactory): RoundPlan {
   const changedPlan = { ...plan, ...changes };
   return canKeepMatchups(plan, changedPlan)
     ? normalizePlan(changedPlan, createId)
     : { ...changedPlan, groups: [], matchups: [] };
+}
+
+/** Applies `changes` to each of `plans`. A new date is the first plan's, and the others move by as many days. */
+export function changePlanSeries(plans: RoundPlan[], changes: Partial<PlanDetails>, createId: IdFactory): RoundPlan[] {
+  const firstDate = getItem(plans, 0).date;
+  const dayCount = (Date.parse(changes.date ?? firstDate) - Date.parse(firstDate)) / DAY_MS;
+  return plans.map((plan) =>
+    changePlanDetails(plan, { ...changes, date: addDaysToDate(plan.date, dayCount) }, createId),
+  );
 }
 
 /** Returns "Round 2" on a trip and "Week 2" in a season. */

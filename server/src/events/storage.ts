@@ -9,7 +9,7 @@ const SELECT_EVENT = `
     (select code from follow_codes
      where target_id = events.id and target_type = 'event' and (expires_at is null or expires_at > :now)
     ) as "followCode",
-    array(
+    to_json(array(
       select json_build_object(
         'id', members.id,
         'name', coalesce(users.display_name, members.name),
@@ -19,19 +19,19 @@ const SELECT_EVENT = `
         'teamId', team_id, 'teeName', tee_name, 'hasLeft', has_left)
       from event_members members left join users on users.id = user_id
       where event_id = events.id order by members.sequence
-    ) as members,
-    array(
+    )) as members,
+    to_json(array(
       select json_build_object('id', id, 'name', name, 'color', color)
       from event_teams where event_id = events.id order by sequence
-    ) as teams,
-    array(
+    )) as teams,
+    to_json(array(
       select plan || jsonb_build_object(
         'id', plans.id, 'revision', revision, 'date', date, 'isSkipped', is_skipped,
         'roundId', round_id, 'roundStatus', rounds.summary ->> 'status')
       from event_rounds plans left join rounds on rounds.id = round_id and rounds.event_id = events.id
       where plans.event_id = events.id and not is_removed
       order by date, plan ->> 'firstTeeTime', plans.sequence
-    ) as rounds
+    )) as rounds
   from events where id = :eventId`;
 
 export function createEventNotFoundError(): ApiError {

@@ -9,11 +9,16 @@ import { getEventQueryKey } from './use-event';
 export function EventLayout(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { queryClient, token } = useAccount();
-  const refetchQueries = (...keyParts: string[]): void =>
-    void queryClient.invalidateQueries({ queryKey: [...getEventQueryKey(id), ...keyParts] });
+  // A request in flight may predate the change. It is awaited, because cancelling on every score would starve a slow connection.
+  const refetchQueries = async (...keyParts: string[]): Promise<void> => {
+    const filters = { queryKey: [...getEventQueryKey(id), ...keyParts] };
+    if (queryClient.isFetching(filters) > 0)
+      await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });
+    await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  };
   useChannel(`event:${id}`, token, {
-    onSyncNeeded: () => refetchQueries(),
-    onMessage: ({ version }) => (version === SCORES_ONLY_VERSION ? refetchQueries('standings') : refetchQueries()),
+    onSyncNeeded: () => void refetchQueries(),
+    onMessage: ({ version }) => void (version === SCORES_ONLY_VERSION ? refetchQueries('standings') : refetchQueries()),
   });
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -2,6 +2,8 @@ import { listMeetings, type Lineup, type Pair } from './figures';
 
 /** Costs are in strokes of handicap gap. A repeat costs more than any likely gap, so repeats are settled first. */
 export const REPEAT_COST = 100;
+/** A repeated partner costs as much as this many repeated opponents. */
+const PARTNER_REPEAT_WEIGHT = 2;
 
 /** A member's running totals over all rounds. */
 export interface Tally {
@@ -53,14 +55,13 @@ export function linkSlots(lineup: Lineup<Slot>): void {
  */
 function countMeetings(slot: Slot, step: 1 | -1): number {
   const { tally } = slot.occupant;
-  const offset = step === 1 ? 0 : -1;
-  let repeatCount = 0;
   slot.isCounted = step === 1;
-  repeatCount += 2 * updateCounts(tally, slot.partners, 'partnerCounts', step);
-  repeatCount += updateCounts(tally, slot.opponents, 'opponentCounts', step);
+  let repeatCount =
+    PARTNER_REPEAT_WEIGHT * updateCounts(tally, slot.partners, 'partnerCounts', step) +
+    updateCounts(tally, slot.opponents, 'opponentCounts', step);
   if (slot.isOddRole) {
-    repeatCount += tally.oddRoleCount + offset;
     tally.oddRoleCount += step;
+    repeatCount += step === 1 ? tally.oddRoleCount - 1 : tally.oddRoleCount;
   }
   return step * repeatCount * REPEAT_COST;
 }

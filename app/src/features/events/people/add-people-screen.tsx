@@ -37,8 +37,15 @@ function AddPeopleView({ event }: EventProps): ReactNode {
   const eventApi = useEventApi(event.id);
   const { runAction } = useAction();
   const [isSharingLink, setIsSharingLink] = useState(false);
+  // A typed name keeps its guest id after a failed request, so that a retry never doubles a member.
+  const [guestIdsByName] = useState(() => new Map<string, string>());
   const members = listCurrentMembers(event);
 
+  const getGuestId = (name: string): string => {
+    const guestId = guestIdsByName.get(name) ?? createId();
+    guestIdsByName.set(name, guestId);
+    return guestId;
+  };
   const addPeople = (people: PlayerCandidate[]): Promise<unknown> =>
     eventApi.addMembers(people.map((person) => ({ ...person, id: createId() })));
   const form = useSchemaForm({
@@ -49,7 +56,7 @@ function AddPeopleView({ event }: EventProps): ReactNode {
         members.map(({ name }) => name),
         roster.map(({ name }) => name),
       );
-      await addPeople(roster.map((entry) => ({ ...entry, userId: null, guestId: createId() })));
+      await addPeople(roster.map((entry) => ({ ...entry, userId: null, guestId: getGuestId(entry.name) })));
       goBack();
     },
   });

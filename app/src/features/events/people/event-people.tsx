@@ -30,13 +30,24 @@ export function EventPeople({ event }: EventProps): ReactNode {
       onPress={canOrganize && !member.hasLeft ? () => setEditedMemberId(member.id) : undefined}
     />
   );
+  const teamButtons = canOrganize && event.scoringMode === 'teamMatch' && members.length > 1 && (
+    <Column gap="sm">
+      <BalanceTeamsButton event={event} />
+      <Button label="Add a team" variant="secondary" icon={Plus} onPress={() => setEditedTeamId(createId())} />
+    </Column>
+  );
   return (
     <>
-      {canOrganize && event.scoringMode === 'teamMatch' && members.length > 1 && (
-        <Column gap="sm">
-          <BalanceTeamsButton event={event} />
-          <Button label="Add a team" variant="secondary" icon={Plus} onPress={() => setEditedTeamId(createId())} />
-        </Column>
+      {unassignedMembers.length > 0 && teamButtons}
+      {unassignedMembers.length > 0 && (
+        <Section title={event.teams.length > 0 ? 'Not on a team' : formatCount(members.length, 'member')}>
+          <Panel>{unassignedMembers.map(renderMember)}</Panel>
+          {members.length === 1 && (
+            <Text color="textMuted">
+              Just you so far. Add friends, paste a list of names or share the invitation link.
+            </Text>
+          )}
+        </Section>
       )}
       {event.teams.map((team) => {
         const teamMembers = members.filter((member) => member.teamId === team.id);
@@ -51,16 +62,7 @@ export function EventPeople({ event }: EventProps): ReactNode {
           </Panel>
         );
       })}
-      {unassignedMembers.length > 0 && (
-        <Section title={event.teams.length > 0 ? 'Not on a team' : formatCount(members.length, 'member')}>
-          <Panel>{unassignedMembers.map(renderMember)}</Panel>
-          {members.length === 1 && (
-            <Text color="textMuted">
-              Just you so far. Add friends, paste a list of names or share the invitation link.
-            </Text>
-          )}
-        </Section>
-      )}
+      {unassignedMembers.length === 0 && teamButtons}
       {formerMembers.length > 0 && (
         <Section title="Former members">
           <Panel>{formerMembers.map(renderMember)}</Panel>

@@ -80,7 +80,7 @@ export function MemberSheet({ event, member, onClose }: MemberSheetProps): React
   return (
     <Sheet
       title={member.name}
-      hasUnsavedInput={isDirty}
+      hasUnsavedInput={isDirty || hasFixedHandicap !== undefined || Object.keys(changes).length > 0}
       onClose={onClose}
       footer={
         <>

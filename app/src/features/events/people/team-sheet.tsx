@@ -64,7 +64,9 @@ export function TeamSheet({ event, teamId, onClose }: TeamSheetProps): ReactNode
   return (
     <Sheet
       title={team?.name ?? 'New team'}
-      hasUnsavedInput={form.formState.isDirty}
+      hasUnsavedInput={
+        form.formState.isDirty || pickedColor !== undefined || Object.keys(isPickedByMemberId).length > 0
+      }
       onClose={onClose}
       footer={
         <>

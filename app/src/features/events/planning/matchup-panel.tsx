@@ -1,4 +1,10 @@
-import { findGenerationError, formatCount, isAwaitingStart, measureMatchups } from '@golf/core';
+import {
+  findGenerationError,
+  findOutdatedMatchupsNote,
+  formatCount,
+  isAwaitingStart,
+  measureMatchups,
+} from '@golf/core';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useMemo, type ReactNode } from 'react';
 import { Button } from '../../../ui/button';
@@ -33,7 +39,7 @@ export function MatchupFiguresPanel({ event, children }: EventProps & { children
     () => measureMatchups(event),
     [event],
   );
-  const meetingText = `Nobody faces the same opponent more than ${maxMeetingCount === 1 ? 'once' : `${maxMeetingCount} times`}.`;
+  const meetingText = `Nobody faces the same opponent more than ${['once', 'twice'][maxMeetingCount - 1] ?? `${maxMeetingCount} times`}.`;
   return (
     <Panel isPadded style={styles.panel}>
       <Text variant="label" color="accent" role="heading" aria-level={2}>
@@ -68,6 +74,7 @@ export function MatchupPanel({ event }: EventProps): ReactNode {
   const openPlans = event.rounds.filter(isAwaitingStart);
   const emptyPlans = openPlans.filter((plan) => plan.groups.length === 0);
   const generationError = findGenerationError(event);
+  const note = generationError ?? findOutdatedMatchupsNote(event);
   if (openPlans.length === 0) return null;
 
   let label = 'Generate matchups';
@@ -76,7 +83,12 @@ export function MatchupPanel({ event }: EventProps): ReactNode {
   const planIds = (emptyPlans.length > 0 ? emptyPlans : openPlans).map((plan) => plan.id);
   return (
     <MatchupFiguresPanel event={event}>
-      {generationError === null ? (
+      {note !== null && (
+        <Text variant="bodyStrong" color="accent">
+          {note}
+        </Text>
+      )}
+      {generationError === null && (
         <Button
           label={label}
           variant={emptyPlans.length === openPlans.length ? 'primary' : 'secondary'}
@@ -84,10 +96,6 @@ export function MatchupPanel({ event }: EventProps): ReactNode {
           isBusy={isBusy}
           onPress={() => generatePlans(planIds)}
         />
-      ) : (
-        <Text variant="bodyStrong" color="accent">
-          {generationError}
-        </Text>
       )}
     </MatchupFiguresPanel>
   );

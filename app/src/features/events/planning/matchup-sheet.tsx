@@ -18,7 +18,7 @@ import { ChoiceGroup } from '../../../ui/choice-group';
 import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
-import { Text } from '../../../ui/text';
+import { Tag } from '../../../ui/tag';
 import { TeamMark } from '../team-mark';
 import type { PlanSheetProps } from './plan-sheet-props';
 
@@ -32,7 +32,8 @@ export function MatchupSheet({
 }: PlanSheetProps & { matchupId: string }): ReactNode {
   const { createId } = useServices();
   const savedMatchup = plan.matchups.find(({ id }) => id === matchupId);
-  const [sides, setSides] = useState<string[][]>(savedMatchup?.sides ?? [[], []]);
+  const savedSides = savedMatchup?.sides ?? [[], []];
+  const [sides, setSides] = useState(savedSides);
   const [activeSideIndex, setActiveSideIndex] = useState(0);
   const format = findPlayableFormat(plan.format, sides);
   const changedPlan = putMatchup(plan, { id: matchupId, format: plan.format, sides }, createId);
@@ -60,6 +61,7 @@ export function MatchupSheet({
     <Sheet
       title={savedMatchup ? 'Edit match' : 'New match'}
       isFlush
+      hasUnsavedInput={JSON.stringify(sides) !== JSON.stringify(savedSides)}
       onClose={onClose}
       footer={
         <>
@@ -93,15 +95,21 @@ export function MatchupSheet({
       {members.map(({ id, teamId }) => {
         const { name, handicapIndex } = getPlannedPerson(event, plan, id);
         const teamName = event.teams.find((team) => team.id === teamId)?.name;
+        const details = [
+          formatHandicapIndex(handicapIndex),
+          teamName,
+          otherMatchIds.includes(id) && 'Already in a match',
+        ];
+        const sideIndex = sides.findIndex((side) => side.includes(id));
         return (
           <ListRow
             key={id}
             leading={<TeamMark event={event} memberId={id} />}
             title={name}
-            subtitle={[teamName, otherMatchIds.includes(id) && 'Already in a match'].filter(Boolean).join(' · ')}
-            trailing={<Text variant="figure">{formatHandicapIndex(handicapIndex)}</Text>}
+            subtitle={details.filter(Boolean).join(' · ')}
+            trailing={sideIndex >= 0 && <Tag label={`Side ${sideIndex + 1}`} />}
             isMultiSelect
-            isSelected={sides.flat().includes(id)}
+            isSelected={sideIndex >= 0}
             onPress={() => toggleMember(id)}
           />
         );

@@ -1,10 +1,11 @@
 import {
   canKeepMatchups,
-  changePlanDetails,
+  changePlanSeries,
   createFirstPlanDetails,
   createWeeklyPlans,
   EVENT_LIMITS,
   getPlannedRoundTitle,
+  isAwaitingStart,
   suggestNextPlanDetails,
   type PlanDetails,
 } from '@golf/core';
@@ -13,6 +14,7 @@ import { useServices } from '../../../services/context';
 import { getTodayDate } from '../../../ui/format-date';
 import { goBack } from '../../../ui/navigation';
 import { CoursePickerScreen } from '../../courses/course-picker-screen';
+import { RuleChoice } from '../../setup/rule-choice';
 import { EventGate, PlanGate, type EventProps, type PlanProps } from '../event-gate';
 import { useEventApi } from '../use-event-api';
 import { PlanForm } from './plan-form';
@@ -51,22 +53,38 @@ function NewPlanEditor({ event }: EventProps): ReactNode {
 function PlanEditor({ event, plan }: PlanProps): ReactNode {
   const { createId } = useServices();
   const eventApi = useEventApi(event.id);
-  const savePlan = async (changes: Partial<PlanDetails>): Promise<void> => {
-    await eventApi.savePlans([changePlanDetails(plan, changes, createId)]);
+  const [includesLaterWeeks, setIncludesLaterWeeks] = useState(false);
+  const laterPlans =
+    event.type === 'season' ? event.rounds.slice(event.rounds.indexOf(plan) + 1).filter(isAwaitingStart) : [];
+  const editedPlans = includesLaterWeeks ? [plan, ...laterPlans] : [plan];
+  const savePlans = async (changes: Partial<PlanDetails>): Promise<void> => {
+    await eventApi.savePlans(changePlanSeries(editedPlans, changes, createId));
     goBack();
   };
-  const getWarning = (details: PlanDetails): string | null =>
-    plan.groups.length === 0 || canKeepMatchups(plan, { ...plan, ...details })
+  const getWarning = (changes: Partial<PlanDetails>): string | null =>
+    editedPlans.every((edited) => edited.groups.length === 0 || canKeepMatchups(edited, { ...edited, ...changes }))
       ? null
-      : 'This game has different sides, so saving clears the round’s matchups.';
+      : 'This game has different sides, so saving clears the matchups.';
   return (
     <PlanForm
       event={event}
       title={`Edit ${getPlannedRoundTitle(event, plan.id)}`}
       savedDetails={plan}
       getWarning={getWarning}
-      onSubmit={savePlan}
-    />
+      onSubmit={savePlans}
+    >
+      {laterPlans.length > 0 && (
+        <RuleChoice
+          label="Change"
+          value={includesLaterWeeks}
+          options={[
+            [false, 'This week', 'The other weeks stay as they are.'],
+            [true, 'Later weeks too', 'They take the same changes, and move by as many days as this one.'],
+          ]}
+          onChange={setIncludesLaterWeeks}
+        />
+      )}
+    </PlanForm>
   );
 }
 

@@ -32,8 +32,10 @@ interface PlanFormProps extends EventProps {
   /** The form shows its own changes on top of these, so another organizer's edits to other fields appear and survive. */
   savedDetails: PlanDetails;
   canRepeatWeekly?: boolean;
-  getWarning?(details: PlanDetails): string | null;
+  getWarning?(changes: Partial<PlanDetails>): string | null;
   onSubmit(changes: Partial<PlanDetails>, weekCount: number): Promise<void>;
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
 function TeeTimeFields({ details: { firstTeeTime, teeIntervalMinutes }, onChange }: DetailsFieldProps): ReactNode {
@@ -63,6 +65,7 @@ export function PlanForm({
   canRepeatWeekly,
   getWarning,
   onSubmit,
+  children,
 }: PlanFormProps): ReactNode {
   const [changes, setChanges] = useState<Partial<PlanDetails>>({});
   const [isPickingCourse, setIsPickingCourse] = useState(false);
@@ -95,7 +98,7 @@ export function PlanForm({
       hasUnsavedInput={form.formState.isDirty || Object.keys(changes).length > 0}
       footer={
         <>
-          <Banner message={form.formError ?? getWarning?.(details)} />
+          <Banner message={form.formError ?? getWarning?.(changes)} />
           <Button
             label={weekCount > 1 ? `Save ${weekCount} weeks` : 'Save round'}
             isBusy={form.isSubmitting}
@@ -104,6 +107,7 @@ export function PlanForm({
         </>
       }
     >
+      {children}
       <GameFields scoringMode={event.scoringMode} details={details} onChange={changeDetails} />
       <Section title="When">
         <Panel isPadded>

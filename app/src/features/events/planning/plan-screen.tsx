@@ -98,15 +98,18 @@ function PlanView({ event, plan }: PlanProps): ReactNode {
       footer={canOpenRound(event, plan, userId) && <StartRoundButton event={event} plan={plan} />}
     >
       <StaleEventBanner event={event} />
-      <Row>
-        <Column gap="xxs" isFlexible>
-          <Text variant="display">{getGameName(plan)}</Text>
-          <Text color="textMuted">
-            {plan.courseName} · {getTee(plan, plan.teeId).name} tee · {describeHoles(plan)}
-          </Text>
-        </Column>
-        <PlanStatusTag plan={plan} />
-      </Row>
+      <Column gap="xxs">
+        <Row>
+          <Column isFlexible>
+            <Text variant="display">{getGameName(plan)}</Text>
+          </Column>
+          <PlanStatusTag plan={plan} />
+        </Row>
+        <Text variant="bodyStrong">{plan.courseName}</Text>
+        <Text color="textMuted">
+          {getTee(plan, plan.teeId).name} tee · {describeHoles(plan)}
+        </Text>
+      </Column>
       {!listEventFormats(event.scoringMode).includes(plan.format) && (
         <Banner
           message={`${getGameName(plan)} doesn’t count when the scoring is ${SCORING_MODES[event.scoringMode].name}.`}

@@ -46,12 +46,13 @@ function GroupPanel({
   const { event, plan, actions } = props;
   const teeTime = getTeeTime(plan, groupIndex);
   const groupName = `Group ${groupIndex + 1}`;
-  const allMatchups = hasSides(plan.format) ? plan.matchups : [];
+  const allMatchups = plan.matchups.filter(({ sides }) => sides.length === 2);
   // A match that spans groups is shown once, under the group of its first player.
   const matchups = allMatchups.filter(({ sides }) => group.memberIds.some((id) => id === sides[0]?.[0]));
   const shownIds = matchups.flatMap(({ sides }) => sides.flat());
   const isUnmatched = (memberId: string): boolean =>
     !plan.matchups.some(({ sides }) => sides.flat().includes(memberId));
+  if (group.memberIds.length === 0) return null;
   return (
     <Panel role="group" aria-label={groupName}>
       <TeeSheetCell
@@ -93,6 +94,7 @@ export function TeeSheet(props: TeeSheetProps): ReactNode {
   const describeUngroupedMember = (member: EventMember): string | undefined => {
     if (plan.absentMemberIds.includes(member.id)) return 'Can’t play';
     if (plan.substitutes.some((substitute) => isSamePerson(substitute, member))) return 'Playing as a substitute';
+    if (event.scoringMode === 'teamMatch' && member.teamId === null) return 'Not on a team';
     return plan.groups.length > 0 ? 'Bye' : undefined;
   };
   return (
@@ -101,7 +103,7 @@ export function TeeSheet(props: TeeSheetProps): ReactNode {
         <Section title="Tee sheet">
           {actions && (
             <Text variant="caption" color="textMuted">
-              Tap a player, a match’s “v” or a tee time to change it.
+              Tap a player{hasSides(plan.format) && ', a match’s “v”'} or a tee time to change it.
             </Text>
           )}
           {plan.groups.map((group, groupIndex) => (
