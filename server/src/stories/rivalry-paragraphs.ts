@@ -8,9 +8,9 @@ import { listSharedRounds, type PersonPair } from '../rivalries/entries';
  * request: a stored copy would turn false when one of them is corrected or deleted.
  */
 export async function writeRivalryParagraphs(db: Knex, { round, result }: ScoredRound): Promise<Map<string, string>> {
-  const subjects = round.matches.flatMap((match, matchIndex) => {
-    const rivals = findStoryRivals(round, match, getItem(result.matches, matchIndex));
-    return rivals ? { matchId: match.id, matchIndex, rivals } : [];
+  const subjects = result.matches.flatMap((matchResult, matchIndex) => {
+    const rivals = findStoryRivals(round, matchResult);
+    return rivals ? { matchId: matchResult.matchId, matchIndex, rivals } : [];
   });
   const pairs = subjects.map(({ rivals: [first, second] }): PersonPair => [first.personId, second.personId]);
   const histories = await listSharedRounds(db, pairs);
