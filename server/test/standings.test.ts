@@ -1,7 +1,16 @@
 import { SCORES_ONLY_VERSION } from '@golf/core';
 import { parse as parseCsv } from 'csv-parse/sync';
 import { createAccount, createHttpClient } from './support/clients';
-import { addMembers, createEvent, createTeams, EVENT_SETTINGS, planRound, startPlannedRound } from './support/events';
+import {
+  addMembers,
+  createEvent,
+  createGuest,
+  createTeams,
+  EVENT_SETTINGS,
+  getMemberId,
+  planRound,
+  startPlannedRound,
+} from './support/events';
 import { createRound, createScoreOp, playSinglesHoles, sendOps } from './support/rounds';
 import { subscribeToChannel } from './support/sockets';
 import { setUpTestServer } from './support/test-server';
@@ -75,6 +84,18 @@ describe('refreshing', () => {
     const { alex, fetchLeaderboard } = await startCupWithWin();
     await server.db('users').where('id', alex.id).update({ display_name: 'Alexandra' });
     expect((await fetchLeaderboard()).memberRows[0].name).toBe('Alexandra');
+  });
+
+  test('a substitute’s win goes to the absent member', async () => {
+    const { alex, event, fetchLeaderboard } = await startCup();
+    const substitutes = [{ memberId: getMemberId(event, 'Sam'), ...createGuest('Robin') }];
+    const plannedEvent = await planRound(alex, event, {
+      format: 'singles',
+      lineups: [[['Sam'], ['Alex']]],
+      substitutes,
+    });
+    await playSinglesHoles(alex, await startPlannedRound(alex, plannedEvent), WIN);
+    expect((await fetchLeaderboard()).memberRows[0]).toMatchObject({ name: 'Sam', total: 1 });
   });
 
   test('a live score is saved while the event’s row is locked', async () => {

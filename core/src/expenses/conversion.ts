@@ -45,13 +45,20 @@ export function convertBalances(balances: Balances, currency: string, targetCurr
   );
 }
 
-const rateTextSchema = createDecimalTextSchema(RATE_MESSAGE).pipe(exchangeRateSchema);
+const rateTextSchema = z
+  .string()
+  .trim()
+  .refine(
+    (text) => !/^[1-9]\d{0,2},\d{3}$/.test(text),
+    'That comma could mark thousands. Remove it, or add a 0 at the end.',
+  )
+  .pipe(z.union([z.literal(''), createDecimalTextSchema(RATE_MESSAGE).pipe(exchangeRateSchema)], RATE_MESSAGE));
 
 /** `rates` holds the typed rates by currency. Leaving all of them empty removes the conversion. */
 export const conversionFormSchema = z
   .object({
     targetCurrency: currencySchema,
-    rates: z.record(z.string(), z.union([z.literal(''), rateTextSchema], RATE_MESSAGE)),
+    rates: z.record(z.string(), rateTextSchema),
   })
   .transform(({ targetCurrency, rates: typedRates }): CurrencyConversion | null => {
     const rates = Object.entries(typedRates).flatMap(([currency, rate]) => (rate === '' ? [] : { currency, rate }));

@@ -132,7 +132,7 @@ function describeBestCard({ event, rounds, rows }: StoryFacts): string[] {
     .flatMap((round) => rows.map(({ id, name }) => ({ round, name, points: round.finalTallies[id]?.points ?? 0 })))
     .sort((left, right) => right.points - left.points);
   if (!best || best.points === secondBest?.points) return [];
-  return [`${best.name} has the best finished card, ${describeEventPoints(best.points)} in ${nameRound(best.round)}.`];
+  return [`The highest round in the standings is ${best.name}’s ${best.points}, in ${nameRound(best.round)}.`];
 }
 
 /** Returns the story's sentences, the headline first. It tells only of final matches, and is empty before the first. */

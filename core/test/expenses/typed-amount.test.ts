@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatAmountInput, MAX_AMOUNT_MINOR, parseAmount } from '../../src/index';
+import { conversionFormSchema, formatAmountInput, MAX_AMOUNT_MINOR, parseAmount } from '../../src/index';
 
 test.each([
   ['1,234.50', 'GBP', 123450],
@@ -50,4 +50,16 @@ test('a formatted amount parses back to itself', () => {
     }),
     { seed: 9, numRuns: 500 },
   );
+});
+
+test.each([
+  ['1,350', 'could mark thousands'],
+  ['0', 'Enter a rate'],
+  ['abc', 'Enter a rate'],
+])('the rate %j is refused', (text, expectedMessage) => {
+  expect(() => conversionFormSchema.parse({ targetCurrency: 'KRW', rates: { USD: text } })).toThrow(expectedMessage);
+});
+
+test('empty rates remove the conversion', () => {
+  expect(conversionFormSchema.parse({ targetCurrency: 'GBP', rates: { USD: ' ' } })).toBeNull();
 });

@@ -45,6 +45,6 @@ test('a Points Race tells of its winner and its best card', () => {
   const { leaderboard } = foldRounds(createEvent({ scoringMode: 'pointsRace' }), [playStableford({ A: 40, B: 37 })]);
   expect(leaderboard.story).toEqual([
     'A won with 40 points, 3 clear of B.',
-    'A has the best finished card, 40 points in round 1.',
+    'The highest round in the standings is A’s 40, in round 1.',
   ]);
 });

@@ -1,5 +1,11 @@
 import { createHash } from 'node:crypto';
-import { createPlannedRoundSetup, createUnplayedRound, requireDefined, scoreEventRound } from '@golf/core';
+import {
+  createPlannedRoundSetup,
+  createUnplayedRound,
+  getPlannedRoundTitle,
+  requireDefined,
+  scoreEventRound,
+} from '@golf/core';
 import type { EventRoundResult, GolfEvent, PlannedRound, Round } from '@golf/core';
 import type { Knex } from 'knex';
 
@@ -31,8 +37,8 @@ function listRoundSources(event: GolfEvent, versionsByRoundId: ReadonlyMap<strin
 
   return [...new Set([...plansByRoundId.keys(), ...versionsByRoundId.keys()])].flatMap(
     (roundId, index): RoundSource[] => {
-      const label = `${event.type === 'season' ? 'Week' : 'Round'} ${index + 1}`;
       const plan = plansByRoundId.get(roundId) ?? null;
+      const label = plan ? getPlannedRoundTitle(event, plan.id) : `Extra round ${index - event.rounds.length + 1}`;
       const version = versionsByRoundId.get(roundId);
       if (version !== undefined) return [{ label, roundId, plan, fingerprint: `${roundId}:${version}:${rulesHash}` }];
       if (!plan || plan.isSkipped) return [];

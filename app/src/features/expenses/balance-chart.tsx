@@ -1,4 +1,4 @@
-import { getEventMember, type CurrencySettlement, type ExpenseBook } from '@golf/core';
+import { getEventMember, type CurrencySettlement, type ExpenseBook, type LedgerRow } from '@golf/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Panel, Row } from '../../ui/layout';
@@ -25,16 +25,23 @@ function describeBalance(balanceMinor: number, currency: string): string {
   return `${balanceMinor > 0 ? 'Gets back' : 'Owes'} ${formatMoney(Math.abs(balanceMinor), currency)}`;
 }
 
-/** Gives what the member paid and their share, in each of the settlement's original currencies. */
+/** Gives the sums behind the member's balance, in each of the settlement's original currencies. */
 function describeSpending(book: ExpenseBook, settlement: CurrencySettlement, memberId: string): string {
   const rows = book.ledgers
     .filter(({ currency }) => currency === settlement.currency || settlement.convertedCurrencies.includes(currency))
     .flatMap(({ currency, rows }) =>
       rows.filter((row) => row.memberId === memberId).map((row) => ({ currency, ...row })),
     );
-  const formatTotals = (column: 'paidMinor' | 'shareMinor'): string =>
-    rows.flatMap((row) => (row[column] === 0 ? [] : formatMoney(row[column], row.currency))).join(' + ') || 'nothing';
-  return `Paid ${formatTotals('paidMinor')} · Share ${formatTotals('shareMinor')}`;
+  const describeSum = (label: string, getAmount: (row: LedgerRow) => number): string[] => {
+    const amounts = rows.filter((row) => getAmount(row) > 0).map((row) => formatMoney(getAmount(row), row.currency));
+    return amounts.length === 0 ? [] : [`${label} ${amounts.join(' + ')}`];
+  };
+  return [
+    ...describeSum('Paid', (row) => row.paidMinor),
+    ...describeSum('Share', (row) => row.shareMinor),
+    ...describeSum('Repaid', (row) => row.repaidMinor),
+    ...describeSum('Got back', (row) => -row.repaidMinor),
+  ].join(' · ');
 }
 
 /** Debts extend left of the axis and credits right of it. */

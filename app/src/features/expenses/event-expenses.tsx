@@ -85,7 +85,7 @@ function ExpenseOverview({ book, member }: { book: ExpenseBook; member: EventMem
               {book.expenses.length > RECENT_EXPENSE_COUNT && (
                 <ListRow
                   title={`See all ${book.expenses.length}`}
-                  onPress={() => router.push(`/expenses/${book.eventId}`)}
+                  onPress={() => router.push(`/event/${book.eventId}/expenses`)}
                 />
               )}
             </Panel>
@@ -110,7 +110,7 @@ function ExpenseOverview({ book, member }: { book: ExpenseBook; member: EventMem
       {sheet?.type === 'stored' && <StoredExpenseSheet book={book} expense={sheet.expense} onClose={closeSheet} />}
       {sheet?.type === 'conversion' && <ConversionSheet book={book} onClose={openSettleUp} />}
       {sheet?.type === 'settleUp' && (
-        <SettleUpSheet book={book} onRecordPayment={recordPayment} onClose={closeSheet}>
+        <SettleUpSheet book={book} memberId={member.id} onRecordPayment={recordPayment} onClose={closeSheet}>
           {isOrganizer(member) && listBookCurrencies(book).length > 1 && (
             <Button
               label="Settle in one currency"

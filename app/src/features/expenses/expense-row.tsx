@@ -1,6 +1,4 @@
 import { formatCount, getEventMember, getItem, listExpenseShares, type Expense, type ExpenseBook } from '@golf/core';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { formatDate } from '../../ui/format-date';
 import { ListRow } from '../../ui/list-row';
@@ -17,7 +15,7 @@ function describePayment(book: ExpenseBook, expense: Expense): string {
   const payerName = getEventMember(book, expense.payerId).name;
   const shares = listExpenseShares(expense);
   const firstName = getEventMember(book, getItem(shares, 0).memberId).name;
-  if (expense.kind === 'repayment') return `${payerName} paid ${firstName}`;
+  if (expense.kind === 'repayment') return `${payerName} repaid ${firstName}`;
   return `${payerName} paid for ${shares.length === 1 ? firstName : formatCount(shares.length, 'person', 'people')}`;
 }
 
@@ -26,9 +24,12 @@ export function ExpenseRow({ book, expense, onPress }: ExpenseRowProps): ReactNo
   return (
     <ListRow
       title={expense.note || (isRepayment ? 'Repayment' : 'Expense')}
-      subtitle={`${describePayment(book, expense)} · ${formatDate(expense.date)}`}
-      icon={isRepayment ? ArrowRightLeft : ReceiptText}
-      trailing={<Text variant="heading">{formatMoney(expense.amountMinor, expense.currency)}</Text>}
+      subtitle={`${describePayment(book, expense)}\n${formatDate(expense.date)}`}
+      trailing={
+        <Text variant="heading" color={isRepayment ? 'positive' : 'text'}>
+          {formatMoney(expense.amountMinor, expense.currency)}
+        </Text>
+      }
       onPress={onPress}
     />
   );

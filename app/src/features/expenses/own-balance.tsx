@@ -12,7 +12,7 @@ export function OwnBalance({ book, memberId }: { book: ExpenseBook; memberId: st
   const totals = book.ledgers.map(({ totalMinor, currency }) => formatMoney(totalMinor, currency));
   return (
     <Panel isPadded testID="own-balance" style={{ backgroundColor: useColors().band }}>
-      <Row gap="xl" isWrapping>
+      <Row gap="lg" isWrapping>
         {openBalances.length === 0 && (
           <Text variant="display" color="onBand">
             You’re square

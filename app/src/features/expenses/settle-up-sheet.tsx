@@ -5,20 +5,24 @@ import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
+import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { getSettlementTitle } from './balance-chart';
 import { formatMoney } from './format-money';
 
 interface SettleUpSheetProps {
   book: ExpenseBook;
+  /** The viewer, whose payments come first. */
+  memberId: string;
   onRecordPayment(payment: Payment, currency: string): void;
   onClose(): void;
   /** Buttons under the payments. */
   children: ReactNode;
 }
 
-export function SettleUpSheet({ book, onRecordPayment, onClose, children }: SettleUpSheetProps): ReactNode {
+export function SettleUpSheet({ book, memberId, onRecordPayment, onClose, children }: SettleUpSheetProps): ReactNode {
   const openSettlements = book.settlements.filter(({ payments }) => payments.length > 0);
+  const isOwnPayment = ({ from, to }: Payment): boolean => from === memberId || to === memberId;
   const renderPayment = (payment: Payment, currency: string): ReactNode => {
     const parties = `${getEventMember(book, payment.from).name} pays ${getEventMember(book, payment.to).name}`;
     const amount = formatMoney(payment.amountMinor, currency);
@@ -26,7 +30,10 @@ export function SettleUpSheet({ book, onRecordPayment, onClose, children }: Sett
       <Row key={`${payment.from}:${payment.to}`} role="listitem" aria-label={`${parties} ${amount}`}>
         <Column gap="xxs" isFlexible>
           <Text>{parties}</Text>
-          <Text variant="title">{amount}</Text>
+          <Row isWrapping>
+            <Text variant="title">{amount}</Text>
+            {isOwnPayment(payment) && <Tag label={payment.from === memberId ? 'You pay' : 'You get'} tone="band" />}
+          </Row>
         </Column>
         <Button
           label="Record"
@@ -38,7 +45,7 @@ export function SettleUpSheet({ book, onRecordPayment, onClose, children }: Sett
     );
   };
   return (
-    <Sheet title="Settle up" onClose={onClose}>
+    <Sheet title="Settle up" footer={children} onClose={onClose}>
       {openSettlements.length === 0 && <EmptyState title="All square" message="Nobody owes anything." />}
       {openSettlements.map((settlement) => (
         <Section key={settlement.currency} title={`In ${getSettlementTitle(settlement)}`}>
@@ -47,7 +54,9 @@ export function SettleUpSheet({ book, onRecordPayment, onClose, children }: Sett
             {settlement.isFewest && ', the fewest possible'}
           </Text>
           <Column role="list">
-            {settlement.payments.map((payment) => renderPayment(payment, settlement.currency))}
+            {[...settlement.payments]
+              .sort((left, right) => Number(isOwnPayment(right)) - Number(isOwnPayment(left)))
+              .map((payment) => renderPayment(payment, settlement.currency))}
           </Column>
         </Section>
       ))}
@@ -56,7 +65,6 @@ export function SettleUpSheet({ book, onRecordPayment, onClose, children }: Sett
           1 {currency} = {rate} {book.conversion?.targetCurrency}
         </Text>
       ))}
-      <Column gap="sm">{children}</Column>
     </Sheet>
   );
 }

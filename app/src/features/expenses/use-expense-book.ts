@@ -3,10 +3,11 @@ import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@t
 import { useAccount } from '../../account/context';
 import { readJson } from '../../api/client';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
+import { getEventQueryKey } from '../events/use-event';
 
 /** The event's screen holds the socket, and invalidates this query through its key's prefix. */
 function getQueryKey(eventId: string): QueryKey {
-  return ['event', eventId, 'expenses'];
+  return [...getEventQueryKey(eventId), 'expenses'];
 }
 
 export function useExpenseBook(eventId: string): UseQueryResult<ExpenseBook> {

@@ -12,12 +12,14 @@ import { getTeamFill, TeamFill } from './team-fill';
 const MAX_TICKED_CONTEST_COUNT = 40;
 
 const useStyles = createThemedStyles((colors) => ({
-  team: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+  team: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.xxs, paddingVertical: SPACING.xs },
   wideTeam: { alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md, paddingHorizontal: SPACING.xl },
-  stretched: { alignItems: 'stretch' },
+  scores: { alignItems: 'stretch', paddingHorizontal: SPACING.xs },
   forecasts: { alignItems: 'flex-end' },
+  // The slant shifts the top of the fill to the right.
+  stackedName: { textAlign: 'center', paddingLeft: SPACING.sm },
   total: { fontSize: 56, lineHeight: 60, flexShrink: 0 },
-  target: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
+  target: { minWidth: 44, alignItems: 'center', justifyContent: 'center' },
   track: { height: 16, backgroundColor: colors.bandRaised, transform: SLANT },
   bar: { position: 'absolute', top: 0, bottom: 0 },
   projectedBar: { top: 5, bottom: 5 },
@@ -63,7 +65,12 @@ function TeamScore({ team, edge, isWide }: { team: CupTeam; edge: 'left' | 'righ
       style={[styles.team, isWide && [styles.wideTeam, { flexDirection }]]}
     >
       <TeamFill color={team.color} />
-      <Text variant={isWide ? 'display' : 'figure'} color="onSide" numberOfLines={1} isCentered={!isWide}>
+      <Text
+        variant={isWide ? 'display' : 'figure'}
+        color="onSide"
+        numberOfLines={1}
+        style={!isWide && styles.stackedName}
+      >
         {team.name}
       </Text>
       <Text variant="display" color="onSide" allowFontScaling={false} numberOfLines={1} isCentered style={styles.total}>
@@ -115,7 +122,7 @@ export function CupRace({ cup, isWide = false }: { cup: Cup; isWide?: boolean })
   );
   return (
     <Column gap="sm">
-      <Row style={styles.stretched}>
+      <Row style={styles.scores}>
         <TeamScore team={getItem(cup.teams, 0)} edge="left" isWide={isWide} />
         <View style={styles.target}>
           {cup.target === null || cup.winnerId !== null ? (

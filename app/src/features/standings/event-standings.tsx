@@ -6,6 +6,7 @@ import { readJson } from '../../api/client';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { ExportCsvButton } from '../../ui/export-csv-button';
 import { QueryView } from '../../ui/states';
+import { getEventQueryKey } from '../events/use-event';
 import { BreakdownSheet } from './breakdown-sheet';
 import { LeaderboardView } from './leaderboard-view';
 
@@ -13,7 +14,10 @@ import { LeaderboardView } from './leaderboard-view';
 export function EventStandings({ eventId }: { eventId: string }): ReactNode {
   const route = useAccount().api.standings[':id'];
   const param = { id: eventId };
-  const query = useQuery({ queryKey: ['event', eventId, 'standings'], queryFn: () => readJson(route.$get({ param })) });
+  const query = useQuery({
+    queryKey: [...getEventQueryKey(eventId), 'standings'],
+    queryFn: () => readJson(route.$get({ param })),
+  });
   useRefetchOnFocus(query);
   const [openRowId, setOpenRowId] = useState<string | null>(null);
   const openRound = (roundId: string): void => router.push(`/standings/${eventId}/${roundId}`);

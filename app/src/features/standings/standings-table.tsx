@@ -1,7 +1,7 @@
 import { describeEventPoints, formatEventPoints, formatOrdinal, type ScoringMode, type StandingsRow } from '@golf/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -17,19 +17,10 @@ interface StandingsTableProps {
   onOpenRow?(rowId: string): void;
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });
-
-function RowFigures({ row: { total, rank, projection } }: { row: StandingsRow }): ReactNode {
-  return (
-    <View style={styles.figures}>
-      <Text variant="title">{formatEventPoints(total)}</Text>
-      {projection && (projection.total !== total || projection.rank !== rank) && (
-        <Text variant="caption" color="textMuted">
-          Proj. {formatEventPoints(projection.total)} ({formatOrdinal(projection.rank)})
-        </Text>
-      )}
-    </View>
-  );
+/** Returns a line for the row's subtitle, or no text when the projection changes nothing. */
+function describeProjection({ total, rank, projection }: StandingsRow): string {
+  if (!projection || (projection.total === total && projection.rank === rank)) return '';
+  return `\nProjected ${formatEventPoints(projection.total)}, ${formatOrdinal(projection.rank)}`;
 }
 
 export function StandingsTable({ title, rows, scoringMode, onOpenRow }: StandingsTableProps): ReactNode {
@@ -38,7 +29,7 @@ export function StandingsTable({ title, rows, scoringMode, onOpenRow }: Standing
     <Section title={title}>
       {rows.some((row) => row.projection !== null) && (
         <Text variant="caption" color="textMuted">
-          Projected: if{' '}
+          Projections assume that{' '}
           {scoringMode === 'pointsRace'
             ? 'everyone on the course finishes in net pars'
             : 'live matches end as they stand'}
@@ -50,11 +41,11 @@ export function StandingsTable({ title, rows, scoringMode, onOpenRow }: Standing
           <View key={row.id} role="listitem" aria-label={`${row.rank}. ${row.name}, ${describeEventPoints(row.total)}`}>
             <ListRow
               title={row.hasLeft ? `${row.name} (left)` : row.name}
-              subtitle={describeRow(row, scoringMode)}
+              subtitle={describeRow(row, scoringMode) + describeProjection(row)}
               leading={<RankBadge row={row} rows={rows} />}
               trailing={
                 <Row gap="xs">
-                  <RowFigures row={row} />
+                  <Text variant="title">{formatEventPoints(row.total)}</Text>
                   {onOpenRow && <Icon glyph={ChevronRight} color="textMuted" size={18} />}
                 </Row>
               }

@@ -1,1 +1,0 @@
-export { ExpenseListScreen as default } from '../../../features/expenses/expense-list-screen';
