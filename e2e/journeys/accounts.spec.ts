@@ -1,31 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { createAccount } from '../../server/test/support/clients';
 import { captureScreen, enableAirplaneMode, fillField, getVisibleText, openTab, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { confirmMailedCode, signUp } from '../support/sign-up';
 
 const EMPTY_HOME_TITLE = 'Start your first round.';
-
-async function confirmMailedCode(page, server, email) {
-  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
-  await fillField(page, 'Code', server.mailbox.getLatestCode(email));
-  await tapButton(page, 'Confirm');
-}
-
-async function signUp(page, server, handicapIndex = '12,4') {
-  const email = `${randomUUID()}@example.com`;
-  await page.getByRole('radio', { name: 'Create account' }).click();
-  await fillField(page, 'E-mail', email);
-  await fillField(page, 'Password', 'first password');
-  await captureScreen(page, 'sign-up');
-  await tapButton(page, 'Send my code');
-  await confirmMailedCode(page, server, email);
-  await fillField(page, 'Your name', 'Alex');
-  await fillField(page, 'Username', `alex_${email.slice(0, 8)}`);
-  await fillField(page, 'Handicap index', handicapIndex);
-  await captureScreen(page, 'first-run');
-  await tapButton(page, 'Let’s play');
-  return email;
-}
 
 async function signOut(page) {
   await openTab(page, 'Profile');
@@ -43,7 +21,7 @@ test('check 1: a fresh install, signed in, shows the Home empty state and no rou
 
 test('signing in again restores the profile with its plus handicap', async ({ openPhone, server }) => {
   const page = await openPhone(null);
-  const email = await signUp(page, server, '+2.1');
+  const email = await signUp(page, server, { handicapIndex: '+2.1' });
   await signOut(page);
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', 'first password');

@@ -9,6 +9,8 @@ const NON_PHONE_SOURCE = /^\/(app\/(dev|test|browser)|server|core\/test)\//;
 /** Calls of standard APIs that Node and browsers have and Hermes lacks. */
 const MISSING_HERMES_API =
   /\.(toSorted|toWellFormed|isWellFormed|isSubsetOf|isSupersetOf|isDisjointFrom|symmetricDifference)\(|\b(Object\.groupBy|Map\.groupBy|Array\.fromAsync|Promise\.try|RegExp\.escape|Iterator\.from|Intl\.(ListFormat|PluralRules|RelativeTimeFormat|Segmenter|DisplayNames|DurationFormat|Locale|supportedValuesOf))\(/;
+/** mobx's observable Set forwards the newer Set methods, which run only if the app calls them. */
+const REVIEWED_SOURCE_PATHS = ['/node_modules/mobx/dist/mobx.esm.js'];
 const COMMENT_LINE = /^\s*(\/\/|\/?\*).*$/gm;
 
 interface BundledSource {
@@ -46,7 +48,7 @@ export function checkPhoneBundle(platform: string): void {
   );
   assert.deepEqual(
     listPaths(({ content }) => MISSING_HERMES_API.test(content.replace(COMMENT_LINE, ''))),
-    [],
+    REVIEWED_SOURCE_PATHS,
   );
 }
 
