@@ -53,8 +53,7 @@ test('check 8: a free user who adds a 9th player sees the Paywall, and the playe
   await tapButton(page, 'Add guest');
   await expect(page).toHaveURL(/\/paywall$/);
 
-  await page.goBack();
-  await tapButton(page, 'Close');
+  await page.goto(`/round/${id}`);
   await expect(page.getByRole('button', { name: /Course handicap/ })).toHaveCount(8);
   expect((await fetchSnapshot(owner, id)).round.players).toHaveLength(8);
 });

@@ -1,5 +1,6 @@
 import { getItem } from '../collections';
 import type { Points, RoundResult, RoundStatus } from '../formats/result';
+import { describeRoundWinner, hasOverallWinner } from '../formats/text/standing-text';
 import { findPlayerSide, getMatchPlayerIds, getMatchTitle, type Side } from './match';
 import type { Round } from './round';
 
@@ -24,6 +25,8 @@ export interface RoundSummary {
   players: { id: string; name: string; userId: string | null }[];
   matches: MatchSummary[];
   points: Points;
+  /** The winner on points of a final round with several matches; otherwise null. */
+  overallHeadline: string | null;
 }
 
 export function summarizeRound(round: Round, result: RoundResult): RoundSummary {
@@ -49,5 +52,6 @@ export function summarizeRound(round: Round, result: RoundResult): RoundSummary 
     players: round.players.map(({ id, name, userId }) => ({ id, name, userId })),
     matches,
     points: result.points,
+    overallHeadline: hasOverallWinner(result) ? describeRoundWinner(round, result) : null,
   };
 }

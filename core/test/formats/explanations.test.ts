@@ -1,4 +1,5 @@
 import {
+  describeBetTally,
   describeNextHole,
   describeRoundWinner,
   describeWaiting,
@@ -59,12 +60,12 @@ test.each([
   ['A wins', 'A’s 5, net 4, beat 5', SINGLES, '5|5'],
   ['B wins', 'B’s 4 beat 6, net 5', SINGLES, '6|4'],
   ['B wins', 'B’s 9 beat a pick-up', SINGLES, 'X|9'],
-  ['Halved', 'A’s 5, net 4, tied 4', SINGLES, '5|4'],
+  ['Halved', 'A’s 5, net 4, tied B’s 4', SINGLES, '5|4'],
   ['Halved', 'Nobody holed out', SINGLES, 'X|X'],
   ['C wins 1 skin', 'C’s 3 beat 4', SKINS, '6|4|3'],
   ['1 skin carried', 'A & B tied on net 4', SKINS, '5|4|5'],
   ['A & C win 1 point each', 'A picked C. C’s 3 beat 4', { ...WOLF, picks: 'C' }, '6|4|3'],
-  ['C & D win 50 points', '54 (4 and 5, flipped) beat 104 (5 net 4 and 10)', VEGAS, '5|10|4|5'],
+  ['C & D win 50 points', '54 (flipped) beat 104: A 5, net 4; B 10; C 4; D 5', VEGAS, '5|10|4|5'],
 ])('with a stroke for A, a hole reads "%s: %s"', (outcome, reason, match, lines) => {
   const round = createTestRound(match, parseScores(lines), { players: { A: { index: 1 } } });
   expect(explainHoles(round, scoreFirstMatch(round))).toMatchObject([{ hole: 1, outcome, reason }]);
@@ -86,4 +87,14 @@ test.each([
 ])('skins of %s end as "%s"', (lines, expected) => {
   const round = createTestRound(SKINS, parseScores(lines), { ended: 'settle' });
   expect(describeRoundWinner(round, scoreRound(round))).toBe(expected);
+});
+
+test.each([
+  ['B wins 2 bets to 1', NASSAU, 'A========BB'],
+  ['1 bet each', NASSAU, 'A========B'],
+  ['No bets won', NASSAU, '='],
+  [null, SINGLES, 'A'],
+])('the bet tally reads %j', (expected, match, holeWinners) => {
+  const round = createTestRound(match, createSinglesScores(holeWinners), { ended: 'settle' });
+  expect(describeBetTally(round, scoreFirstMatch(round))).toBe(expected);
 });

@@ -24,7 +24,7 @@ export function MatchPanel({
   return (
     <Panel>
       <MatchBanner round={round} matchResult={matchResult} onPress={onPress} />
-      <MatchSwing round={round} match={matchResult.match} matchResult={matchResult} />
+      <MatchSwing round={round} matchResult={matchResult} />
     </Panel>
   );
 }

@@ -1,4 +1,12 @@
-import { explainPoints, formatSigned, getItem, getMatchTitle, getPlayer, rankRoundPoints } from '@golf/core';
+import {
+  describeBetTally,
+  explainPoints,
+  formatSigned,
+  getItem,
+  getMatchTitle,
+  getPlayer,
+  rankRoundPoints,
+} from '@golf/core';
 import type { PublicRound, RoundResult } from '@golf/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -117,7 +125,7 @@ export function PointsTable({ round, result }: { round: PublicRound; result: Rou
                     <Disclosure
                       key={matchResult.matchId}
                       title={title}
-                      summary={matchResult.headline}
+                      summary={describeBetTally(round, matchResult) ?? matchResult.headline}
                       trailing={<PointsFigure points={points} variant="heading" />}
                     >
                       <PointReasons round={round} matchResult={matchResult} playerId={playerId} />

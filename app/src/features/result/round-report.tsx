@@ -1,4 +1,11 @@
-import { describeRoundWinner, sortResultsForPlayer, type Ending, type PublicRound, type RoundResult } from '@golf/core';
+import {
+  describeRoundWinner,
+  hasOverallWinner,
+  sortResultsForPlayer,
+  type Ending,
+  type PublicRound,
+  type RoundResult,
+} from '@golf/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactNode } from 'react';
@@ -32,17 +39,17 @@ interface RoundReportProps {
 function WinnerPanel({ round, result }: RoundReportProps): ReactNode {
   return (
     <Panel isPadded style={{ backgroundColor: useColors().bandRaised }}>
-      <Row gap="md">
-        <Column gap="xxs" isFlexible>
+      <Column gap="xs">
+        <Row>
+          <Icon glyph={Trophy} color="accent" />
           <Text variant="label" color="accent">
             Across {result.matches.length} games
           </Text>
-          <Text variant="display" color="onBand" role="heading" aria-level={2}>
-            {describeRoundWinner(round, result)}
-          </Text>
-        </Column>
-        <Icon glyph={Trophy} color="accent" size={44} />
-      </Row>
+        </Row>
+        <Text variant="display" color="onBand" role="heading" aria-level={2}>
+          {describeRoundWinner(round, result)}
+        </Text>
+      </Column>
     </Panel>
   );
 }
@@ -76,14 +83,14 @@ function MatchPanels({ round, result, playerId }: RoundReportProps): ReactNode {
 
 /** The read-only view of a round. It needs no account, so that spectators and guests can use it too. */
 export function RoundReport({ round, result, playerId = null, children }: RoundReportProps): ReactNode {
-  const hasOverallWinner = result.status === 'final' && result.matches.length > 1;
+  const arePointsFirst = hasOverallWinner(result);
   return (
     <>
-      {hasOverallWinner && <WinnerPanel round={round} result={result} />}
-      {hasOverallWinner && <PointsTable round={round} result={result} />}
+      {arePointsFirst && <WinnerPanel round={round} result={result} />}
+      {arePointsFirst && <PointsTable round={round} result={result} />}
       <MatchPanels round={round} result={result} playerId={playerId} />
       <Banner icon={Flag} message={round.ending && ENDING_MESSAGES[round.ending]} />
-      {!hasOverallWinner && <PointsTable round={round} result={result} />}
+      {!arePointsFirst && <PointsTable round={round} result={result} />}
       {children}
       <Section title="Scorecard">
         <RoundScorecard round={round} result={result} playerId={playerId} />

@@ -32,10 +32,13 @@ export function RoundCard({ summary, action }: { summary: RoundSummary; action?:
   const colors = useColors();
   const { userId } = useAccount();
   const myPlayerId = summary.players.find((player) => player.userId === userId)?.id ?? '';
-  const mainMatch = summary.matches.find((match) => match.playerIds.includes(myPlayerId)) ?? summary.matches[0];
+  const myMatches = summary.matches.filter((match) => match.playerIds.includes(myPlayerId));
+  const mainMatch = myMatches[0] ?? summary.matches[0];
   const myPoints = summary.points[myPlayerId];
   const playerNames = joinNames(summary.players.map((player) => player.name));
-  const leadingSide = mainMatch?.leadingSide ?? null;
+  // A player with one match in a large round cares about that match, not about who won the most points.
+  const overallHeadline = myMatches.length > 1 ? summary.overallHeadline : null;
+  const leadingSide = overallHeadline ? null : (mainMatch?.leadingSide ?? null);
   const isLive = summary.status === 'live';
   const detailColor = isLive ? 'onSide' : 'textMuted';
   const gamesText = summary.matches.length > 1 ? formatCount(summary.matches.length, 'game') : mainMatch?.title;
@@ -58,7 +61,7 @@ export function RoundCard({ summary, action }: { summary: RoundSummary; action?:
               color={isLive ? 'onSide' : getSideTextColor(leadingSide)}
               numberOfLines={3}
             >
-              {mainMatch?.headline ?? formatCount(summary.holeCount, 'hole')}
+              {overallHeadline ?? mainMatch?.headline ?? formatCount(summary.holeCount, 'hole')}
             </Text>
           </Column>
           {summary.status === 'final' && mainMatch && myPoints !== undefined && (

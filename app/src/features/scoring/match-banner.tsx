@@ -71,7 +71,7 @@ export function MatchBanner({ round, matchResult, isFlush, onPress }: MatchBanne
           <Text variant="label" color="onSide" numberOfLines={1} style={styles.title}>
             {lineup ? `${title} · ${lineup}` : title}
           </Text>
-          <WinChanceTag round={round} match={match} matchResult={matchResult} />
+          <WinChanceTag round={round} matchResult={matchResult} />
           {badge && <Tag label={badge} tone="accent" />}
           {onPress && CHEVRON}
         </Row>

@@ -1,4 +1,5 @@
 import {
+  describeBetTally,
   describeLineup,
   describeNextHole,
   describeWaiting,
@@ -22,7 +23,7 @@ export interface MatchStatus {
   headline: string;
   leaderNames: string;
   leadingSide: Side | null;
-  /** What the match waits for, or what its next hole is for. Null once final. */
+  /** What the match waits for, what its next hole is for, or a final Nassau's tally of bets. */
   caption: string | null;
   badge: 'Final' | 'Dormie' | null;
 }
@@ -36,7 +37,10 @@ export function createMatchStatus(round: PublicRound, matchResult: MatchResult):
     headline,
     leaderNames: joinNames(getPlayerNames(round, leaderIds)),
     leadingSide: findPlayerSide(match, leaderIds[0]),
-    caption: describeWaiting(round, matchResult) ?? describeNextHole(round, matchResult),
+    caption:
+      describeWaiting(round, matchResult) ??
+      describeNextHole(round, matchResult) ??
+      describeBetTally(round, matchResult),
     badge: isFinal ? 'Final' : liveBadge,
   };
 }

@@ -2,6 +2,7 @@ import { formatBetMargin, formatStandingTotal, getPlayerNames, getSideOfLead } f
 import { isScoredToPar, joinNames, SEGMENT_NAMES, type Bet, type Side } from '@golf/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Row } from '../../ui/layout';
 import { memoByValue } from '../../ui/memo-by-value';
 import { SlantedFill } from '../../ui/tag';
 import { Text } from '../../ui/text';
@@ -20,7 +21,7 @@ interface Figure {
 
 const useStyles = createThemedStyles((colors) => ({
   strips: { minHeight: 30, backgroundColor: colors.band },
-  figures: { flexDirection: 'row', gap: SPACING.xxs, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
+  figures: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
   figure: {
     flexGrow: 1,
     flexShrink: 1,
@@ -34,10 +35,16 @@ const useStyles = createThemedStyles((colors) => ({
   value: { flexShrink: 0, fontSize: 16 },
 }));
 
-const FigureStrip = memoByValue(function FigureStrip({ figures }: { figures: Figure[] }): ReactNode {
+const FigureStrip = memoByValue(function FigureStrip({
+  figures,
+  isWrapping,
+}: {
+  figures: Figure[];
+  isWrapping: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.figures}>
+    <Row gap="xxs" isWrapping={isWrapping} style={styles.figures}>
       {figures.map(({ label, value, side }, index) => (
         <View key={index} style={styles.figure}>
           <SlantedFill color={side ? getSideFill(side) : 'bandRaised'} />
@@ -49,7 +56,7 @@ const FigureStrip = memoByValue(function FigureStrip({ figures }: { figures: Fig
           </Text>
         </View>
       ))}
-    </View>
+    </Row>
   );
 });
 
@@ -85,7 +92,7 @@ export function MatchStrips({ round, matchResult }: MatchViewProps): ReactNode {
   const figures = listFigures({ round, matchResult });
   return (
     <View style={useStyles().strips}>
-      {figures.length > 0 && <FigureStrip figures={figures} />}
+      {figures.length > 0 && <FigureStrip figures={figures} isWrapping={matchResult.kind === 'matchPlay'} />}
       {matchResult.kind === 'matchPlay' && <HoleStrip holes={round.holes} outcomes={matchResult.holeOutcomes} />}
       {matchResult.kind === 'vegas' && (
         <HoleStrip

@@ -57,7 +57,7 @@ export function FormatCard({ format, onPress }: { format: Format; onPress(): voi
             {name}
           </Text>
         </Column>
-        <Tag label="Change game" />
+        <Tag label="Change game" tone="accent" />
       </Row>
       <Text variant="caption" color="onBandMuted">
         {summary}

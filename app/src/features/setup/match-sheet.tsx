@@ -53,7 +53,7 @@ export function MatchSheet({ round, initialMatch, onSave, onRemove, onClose }: M
   return (
     <Sheet
       title={onRemove ? 'Edit match' : 'New match'}
-      hasUnsavedInput
+      hasUnsavedInput={parsedDraft.firstError !== undefined || JSON.stringify(match) !== JSON.stringify(initialMatch)}
       onClose={onClose}
       footer={
         <>

@@ -14,10 +14,12 @@ interface PlayerSheetProps {
   player?: Player;
   onSave(values: z.output<typeof playerFormSchema>): Promise<void>;
   onClose(): void;
+  /** True when `children` hold unsaved changes. */
+  hasOtherChanges?: boolean;
   children?: ReactNode;
 }
 
-export function PlayerSheet({ player, onSave, onClose, children }: PlayerSheetProps): ReactNode {
+export function PlayerSheet({ player, onSave, onClose, hasOtherChanges, children }: PlayerSheetProps): ReactNode {
   const form = useSchemaForm({
     schema: playerFormSchema,
     defaultValues: { name: player?.name ?? '', handicapIndex: player ? formatHandicapIndex(player.handicapIndex) : '' },
@@ -26,7 +28,7 @@ export function PlayerSheet({ player, onSave, onClose, children }: PlayerSheetPr
   return (
     <Sheet
       title={player?.name ?? 'Add a guest'}
-      hasUnsavedInput={form.formState.isDirty}
+      hasUnsavedInput={form.formState.isDirty || hasOtherChanges}
       onClose={onClose}
       footer={
         <Button label={player ? 'Save player' : 'Add guest'} isBusy={form.isSubmitting} onPress={form.submitForm} />

@@ -34,6 +34,7 @@ export function RoundPlayerSheet({ syncedRound, round, player, onClose }: RoundP
         syncedRound.submitOps({ type: 'updatePlayer', playerId: player.id, changes: { ...values, ...changes } })
       }
       onClose={onClose}
+      hasOtherChanges={Object.keys(changes).length > 0}
     >
       {teeChoices.length > 1 && (
         <ChoiceGroup

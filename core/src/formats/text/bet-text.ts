@@ -1,8 +1,8 @@
-import { formatWinners } from '../../format-text';
+import { formatCount, formatWinners } from '../../format-text';
 import { isNassau, type MatchPlayMatch, type Segment } from '../../rounds/match';
 import { getPlayerNames, type PublicRound } from '../../rounds/round';
 import { formatBetStatus, getLeadingSide } from '../match-play';
-import type { Bet } from '../result';
+import type { Bet, MatchResult } from '../result';
 
 export const SEGMENT_NAMES: Record<Segment, string> = { front: 'Front', back: 'Back', overall: 'Overall' };
 
@@ -23,4 +23,14 @@ export function describeBet(round: PublicRound, match: MatchPlayMatch, bet: Bet)
   }
   if (round.ending === null) return status;
   return `${status}, ${round.ending === 'void' ? 'then voided' : 'settled as it stood'}`;
+}
+
+/** Returns "A wins 3 bets to 2" for a final match of several bets, whose headline covers only the overall. */
+export function describeBetTally(round: PublicRound, result: MatchResult): string | null {
+  if (result.kind !== 'matchPlay' || result.bets.length === 1 || !result.isFinal) return null;
+  const countBets = (payout: number): number => result.bets.filter((bet) => bet.payout === payout).length;
+  const lead = Math.sign(countBets(1) - countBets(-1));
+  if (lead === 0) return countBets(1) === 0 ? 'No bets won' : `${formatCount(countBets(1), 'bet')} each`;
+  const winners = formatWinners(getPlayerNames(round, getLeadingSide(result.match.sides, lead)));
+  return `${winners} ${formatCount(countBets(lead), 'bet')} to ${countBets(-lead)}`;
 }

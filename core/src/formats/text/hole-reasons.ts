@@ -46,8 +46,9 @@ function describeContest(
   const [sideBest, opposingBest] = [getBestBall(sideBalls, holeIndex), getBestBall(opposingBalls, holeIndex)];
   const margin = getItem(opposingBest.netScores, holeIndex) - getItem(sideBest.netScores, holeIndex);
   const [lower, higher] = margin >= 0 ? [sideBest, opposingBest] : [opposingBest, sideBest];
+  const verb = margin === 0 ? `tied ${getBallName(round, higher)}’s` : 'beat';
   const subject = `${getBallName(round, lower)}’s ${describeScore(lower, holeIndex, ',')}`;
-  return `${subject} ${margin === 0 ? 'tied' : 'beat'} ${describeScore(higher, holeIndex)}`;
+  return `${subject} ${verb} ${describeScore(higher, holeIndex)}`;
 }
 
 function explainMatchPlayHoles(round: PublicRound, { match, balls, holeOutcomes }: MatchPlayResult): HoleReason[] {
@@ -98,28 +99,32 @@ function explainWolfHoles(round: PublicRound, { balls, holes }: WolfResult): Hol
   });
 }
 
-function describeVegasNumber(sideBalls: readonly ScoredBall[], number: VegasNumber, holeIndex: number): string {
-  const scoreTexts = sideBalls.map((ball, index) => {
+function describeVegasScores(
+  round: PublicRound,
+  sideBalls: readonly ScoredBall[],
+  number: VegasNumber,
+  holeIndex: number,
+): string[] {
+  return sideBalls.map((ball, index) => {
     const countedScore = getItem(number.netScores, index);
-    if (ball.netScores[holeIndex] === OUT_OF_HOLE) return `${describeScore(ball, holeIndex)} as ${countedScore}`;
-    const gross = ball.grossScores[holeIndex];
-    return gross === countedScore ? String(gross) : `${gross} net ${countedScore}`;
+    const adjustment = ball.netScores[holeIndex] === countedScore ? '' : `, counted as ${countedScore}`;
+    return `${getBallName(round, ball)} ${describeScore(ball, holeIndex)}${adjustment}`;
   });
-  return `${number.value} (${scoreTexts.join(' and ')}${number.isFlipped ? ', flipped' : ''})`;
 }
 
 function explainVegasHoles(round: PublicRound, { match, balls, holes }: VegasResult): HoleReason[] {
   return holes.map((numbers, holeIndex) => {
     const margin = numbers[1].value - numbers[0].value;
-    const numberTexts = numbers.map((number, sideIndex) =>
-      describeVegasNumber(getSideBalls(balls, getItem(match.sides, sideIndex)), number, holeIndex),
+    const scoreTexts = numbers.flatMap((number, sideIndex) =>
+      describeVegasScores(round, getSideBalls(balls, getItem(match.sides, sideIndex)), number, holeIndex),
     );
+    const numberTexts = numbers.map(({ value, isFlipped }) => `${value}${isFlipped ? ' (flipped)' : ''}`);
     if (margin < 0) numberTexts.reverse();
     const winnerNames = getPlayerNames(round, getLeadingSide(match.sides, margin));
     return {
       hole: getItem(round.holes, holeIndex),
       outcome: margin === 0 ? 'Tied' : `${formatWinners(winnerNames)} ${formatCount(Math.abs(margin), 'point')}`,
-      reason: numberTexts.join(margin === 0 ? ' tied ' : ' beat '),
+      reason: `${numberTexts.join(margin === 0 ? ' tied ' : ' beat ')}: ${scoreTexts.join('; ')}`,
       winningSide: getSideOfLead(margin),
     };
   });

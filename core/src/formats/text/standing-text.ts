@@ -27,6 +27,11 @@ export function rankRoundPoints(result: RoundResult): Standing[] {
   return rankRows(rows, (left, right) => right.total - left.total);
 }
 
+/** False for a live round, and for a round whose only match already names the winner. */
+export function hasOverallWinner(result: RoundResult): boolean {
+  return result.status === 'final' && result.matches.length > 1;
+}
+
 /** Returns "Alex wins with +7 points", across all matches. */
 export function describeRoundWinner(round: PublicRound, result: RoundResult): string {
   const standings = rankRoundPoints(result);
