@@ -12,8 +12,9 @@ const CROP_SIZE = Platform.OS === 'ios' ? { width: MAX_SIDE_PIXELS, height: MAX_
 
 export const photos: PhotoService = {
   async requestCameraAccess() {
-    if (VisionCamera.cameraPermissionStatus === 'not-determined') await VisionCamera.requestCameraPermission();
-    if (VisionCamera.cameraPermissionStatus !== 'authorized') return 'denied';
+    const isGranted =
+      VisionCamera.cameraPermissionStatus === 'authorized' || (await VisionCamera.requestCameraPermission());
+    if (!isGranted) return 'denied';
     const deviceFactory = await VisionCamera.createDeviceFactory();
     return deviceFactory.getDefaultCamera('back') ? 'granted' : 'unavailable';
   },

@@ -47,10 +47,12 @@ export function GameStep({ overline, setup, scores, onMatchesChange, onBack }: G
     'the round of setup',
   );
   const needsWolfPicks = setup.matches.some((match) => match.format === 'wolf');
+  const lastScoredHole = getLastScoredHole(Object.values(scores));
+  const hasEndedEarly = lastScoredHole < Math.max(...setup.holes) && !needsWolfPicks;
   const saveRound = async (): Promise<void> => {
     const syncedRound = await rounds.createRound(setup, roundId);
     const ops = createPaperScoreOps(round, scores);
-    if (!needsWolfPicks) ops.push({ type: 'finish', ending: 'settle' });
+    if (hasEndedEarly) ops.push({ type: 'finish', ending: 'settle' });
     await syncedRound.submitOps(...ops);
     router.replace(getRoundPath(roundId, needsWolfPicks ? 'live' : 'final'));
   };
@@ -69,7 +71,6 @@ export function GameStep({ overline, setup, scores, onMatchesChange, onBack }: G
   const removeMatch = (): void => onMatchesChange(matches.filter((match) => match.id !== editedMatch?.id));
 
   const error = findPaperScoresError(round, scores);
-  const lastScoredHole = getLastScoredHole(Object.values(scores));
   return (
     <Screen
       overline={overline}
@@ -87,7 +88,7 @@ export function GameStep({ overline, setup, scores, onMatchesChange, onBack }: G
         </>
       }
     >
-      {lastScoredHole < Math.max(...setup.holes) && (
+      {hasEndedEarly && (
         <Banner message={`The scores stop after hole ${lastScoredHole}. Open matches are settled as they stood.`} />
       )}
       <Section title="Matches">

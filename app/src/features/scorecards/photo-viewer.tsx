@@ -2,14 +2,19 @@ import { getItem } from '@golf/core';
 import Images from 'lucide-react-native/icons/images';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState, type ReactNode } from 'react';
-import { Image, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Image, ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { Photo } from '../../services/photos';
 import { IconButton } from '../../ui/button';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 
-const WINDOW_HEIGHT_SHARE = 0.25;
 const ZOOMED_WIDTH = 900;
+
+interface PhotoViewerProps {
+  photos: readonly Photo[];
+  /** The viewer's height as a fraction of the window's. */
+  heightFraction?: number;
+}
 
 const useStyles = createThemedStyles((colors) => ({
   viewer: { backgroundColor: colors.bandRaised, overflow: 'hidden' },
@@ -23,10 +28,35 @@ const useStyles = createThemedStyles((colors) => ({
   },
 }));
 
+/** Scrolls both ways over content of `width` by `height`, starting at its centre. */
+function CenteredScrollArea({
+  width,
+  height,
+  children,
+}: {
+  width: number;
+  height: number;
+  children: ReactNode;
+}): ReactNode {
+  const verticalRef = useRef<ScrollView>(null);
+  const horizontalRef = useRef<ScrollView>(null);
+  const scrollToCenter = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    verticalRef.current?.scrollTo({ y: (height - layout.height) / 2, animated: false });
+    horizontalRef.current?.scrollTo({ x: (width - layout.width) / 2, animated: false });
+  };
+  return (
+    <ScrollView ref={verticalRef} tabIndex={0} nestedScrollEnabled onLayout={scrollToCenter}>
+      <ScrollView ref={horizontalRef} tabIndex={0} horizontal>
+        {children}
+      </ScrollView>
+    </ScrollView>
+  );
+}
+
 /** Shows one of `photos` whole, or enlarged and scrollable. Renders nothing without a photo. */
-export function PhotoViewer({ photos }: { photos: readonly Photo[] }): ReactNode {
+export function PhotoViewer({ photos, heightFraction = 0.25 }: PhotoViewerProps): ReactNode {
   const styles = useStyles();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const height = useWindowDimensions().height * heightFraction;
   const [photoIndex, setPhotoIndex] = useState(0);
   const [zoomedHeight, setZoomedHeight] = useState<number | null>(null);
   if (photos.length === 0) return null;
@@ -44,11 +74,9 @@ export function PhotoViewer({ photos }: { photos: readonly Photo[] }): ReactNode
       {zoomedHeight === null ? (
         <Image {...imageProps} style={styles.fittedImage} />
       ) : (
-        <ScrollView tabIndex={0} nestedScrollEnabled>
-          <ScrollView tabIndex={0} horizontal>
-            <Image {...imageProps} style={{ width: ZOOMED_WIDTH, height: zoomedHeight }} />
-          </ScrollView>
-        </ScrollView>
+        <CenteredScrollArea width={ZOOMED_WIDTH} height={zoomedHeight}>
+          <Image {...imageProps} style={{ width: ZOOMED_WIDTH, height: zoomedHeight }} />
+        </CenteredScrollArea>
       )}
       <View style={styles.controls}>
         {photos.length > 1 && (

@@ -13,10 +13,13 @@ import { Text } from '../../ui/text';
 import { PlayerSheet } from '../setup/player-sheet';
 import { listCellValues } from './grid';
 import { PersonSheet } from './person-sheet';
+import { PhotoViewer } from './photo-viewer';
+import type { CardSide } from './read-photo';
 import { createEmptyRow, getRowName, hasScores, updateRow, type ScoreRow } from './score-rows';
 
 interface PlayersStepProps {
   overline: string;
+  sides: CardSide[];
   rows: ScoreRow[];
   /** Has a player for each row that has a person. */
   setup: RoundSetup;
@@ -35,7 +38,7 @@ function GrossTotal({ row }: { row: ScoreRow }): ReactNode {
   return <Text variant="title">{total > 0 ? total : '–'}</Text>;
 }
 
-export function PlayersStep({ overline, rows, setup, onChange, onNext, onBack }: PlayersStepProps): ReactNode {
+export function PlayersStep({ overline, sides, rows, setup, onChange, onNext, onBack }: PlayersStepProps): ReactNode {
   const { createId } = useServices();
   const [openRowId, setOpenRowId] = useState<string | null>(null);
   const closeSheet = (): void => setOpenRowId(null);
@@ -92,6 +95,7 @@ export function PlayersStep({ overline, rows, setup, onChange, onNext, onBack }:
     >
       <Section title="Names on the card">
         <Panel>
+          <PhotoViewer photos={sides.map((side) => side.photo)} />
           {rows.map(
             (row, index) =>
               (row.person || hasScores(row)) && (

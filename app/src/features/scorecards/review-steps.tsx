@@ -107,6 +107,7 @@ export function ReviewSteps({ sides, people, onDiscard }: ReviewStepsProps): Rea
     return (
       <PlayersStep
         overline={overline}
+        sides={sides}
         rows={rows}
         setup={setup}
         onChange={setRows}

@@ -71,7 +71,7 @@ export function ScanIntroduction({ purpose }: Pick<ScanScreenProps, 'purpose'>):
 function PhotoPanel({ photo, children }: { photo: Photo; children: ReactNode }): ReactNode {
   return (
     <Panel>
-      <PhotoViewer photos={[photo]} />
+      <PhotoViewer photos={[photo]} heightFraction={0.35} />
       {children}
     </Panel>
   );

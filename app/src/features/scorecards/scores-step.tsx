@@ -99,7 +99,7 @@ export function ScoresStep({ overline, sides, rows, onChange, onNext, onBack }: 
   const doubtfulCount = rows.flatMap((row) => row.cells).filter((cell) => cell.isDoubtful).length;
   const instruction =
     doubtfulCount > 0
-      ? `${formatCount(doubtfulCount, 'score')} marked ? to check against the photo.`
+      ? `Check ${formatCount(doubtfulCount, 'highlighted score')} against the photo.`
       : 'Compare the totals with the card. Tap a score to change it.';
   const wasRead = listReadings(sides).some((reading) => reading.players.length > 0);
   return (

@@ -40,7 +40,7 @@ const DECIMAL_NUMBER = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 const TEXT_MARKERS = /^'|^="|"$/g;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-const placeSchema = createOptionalTextSchema(LIMITS.titleLength);
+const locationNameSchema = createOptionalTextSchema(LIMITS.titleLength);
 const totalParSchema = z.int().min(27).max(90);
 const updateTimeSchema = z.iso.datetime({ offset: true });
 
@@ -85,8 +85,8 @@ function readCard(cells: Cells, readValue: NumberReader): PartialCard {
 
 function readCourse(cells: Cells): CatalogCourse {
   const name = readText(cells, 'course', courseNameSchema);
-  const city = readText(cells, 'city', placeSchema);
-  const region = readText(cells, 'state', placeSchema);
+  const city = readText(cells, 'city', locationNameSchema);
+  const region = readText(cells, 'state', locationNameSchema);
   return {
     id: idSchema.safeParse(cells.id?.toLowerCase()).data ?? createCatalogId(`${name} ${city} ${region}`),
     name,
