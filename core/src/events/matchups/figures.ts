@@ -7,7 +7,7 @@ import { getMeanHandicap } from '../team-balance';
 
 export type Pair<Item> = [Item, Item];
 
-export interface Meetings<Item> {
+interface Meetings<Item> {
   partners: Pair<Item>[];
   opponents: Pair<Item>[];
 }
@@ -19,7 +19,7 @@ export interface Lineup<Item> {
   matches: Item[][][];
 }
 
-export interface MatchupFigures {
+interface MatchupFigures {
   /** Each time that two members are partners after their first time. */
   repeatedPartnerCount: number;
   repeatedOpponentCount: number;

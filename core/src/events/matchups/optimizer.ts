@@ -2,7 +2,7 @@ import { getItem } from '../../collections';
 import { REPEAT_COST, swapOccupants, type Slot } from './slots';
 
 const SWAPS_PER_SLOT = 500;
-const MAX_SWAP_COUNT = 40_000;
+const MAX_SWAP_COUNT = 30_000;
 const START_TEMPERATURE = REPEAT_COST / 2;
 const END_TEMPERATURE = 1;
 
