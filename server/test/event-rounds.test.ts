@@ -53,6 +53,11 @@ describe('starting a planned round', () => {
     expect((await sendStartOp(sam, event, { ...event.rounds[0], roundId: randomUUID() })).status).toBe(403);
   });
 
+  test('is refused as an ordinary round', async () => {
+    const { sam, event } = await createPlannedEvent(server);
+    expect((await sendStartOp(sam, { ...event, id: null })).status).toBe(403);
+  });
+
   test('unlinks an account that is not in the event', async () => {
     const { sam, event } = await createPlannedEvent(server);
     const setup = createPlannedRoundSetup(event, event.rounds[0]);
@@ -106,6 +111,15 @@ describe('a started round', () => {
     await sendOps(sam, id, [createOp({ type: 'updatePlayer', playerId: playerIds[1], changes: { group: 2 } })]);
     const { groups } = (await fetchEvent(sam, event)).rounds[0];
     expect(groups.map((group) => group.memberIds)).toEqual([[playerIds[0]], [playerIds[1]]]);
+  });
+
+  test('gets a new invitation when a co-organizer loses the role', async () => {
+    const { alex, sam, event } = await createPlannedEvent(server);
+    const jo = await addAccount(alex, event, 'organizer');
+    const { invitationToken } = await startPlannedRound(sam, event);
+    const updates = [{ id: getMemberId(await fetchEvent(jo, event), 'Jo'), role: 'player' }];
+    await alex.put(`/events/${event.id}/members`, { updates });
+    expect((await jo.post(`/invitations/${invitationToken}`, { playerId: null })).status).toBe(404);
   });
 
   test('cannot be deleted by the player who started it', async () => {

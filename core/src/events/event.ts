@@ -17,7 +17,7 @@ export type EventTeam = z.infer<typeof eventTeamSchema>;
 export type TeamColor = EventTeam['color'];
 
 /** An event has one `owner`, who is also an organizer. */
-export type EventRole = 'owner' | 'organizer' | 'player';
+type EventRole = 'owner' | 'organizer' | 'player';
 
 export interface EventMember {
   /** Survives leaving, rejoining, a guest's claim and account deletion. Also the member's player id in planned rounds. */

@@ -4,6 +4,8 @@ import { LIMITS } from '../limits';
 export const EVENT_LIMITS = {
   /** Every current member must fit into one round. */
   members: LIMITS.playersPerRound,
+  /** Includes former members, who load with every read. */
+  membersEver: 500,
   teams: 24,
   rounds: 60,
   points: 1000,

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { ApiError, listCurrentMembers, removePlanMember, type EventMember } from '@golf/core';
+import { ApiError, isOrganizer, listCurrentMembers, removePlanMember, type EventMember } from '@golf/core';
 import { createLinkToken } from '../http/link-token';
 import { getUserChannel, reauthorizeSockets } from '../realtime/publish';
 import { saveRound } from '../rounds/save-round';
 import { lockRound } from '../rounds/storage';
 import { requireEventMember, requireEventOrganizer } from './access';
 import type { EventChange } from './change-event';
-import { getCurrentMember } from './members';
+import { getCurrentMember, revokeRoundLinks } from './members';
 import { writePlan } from './plans';
 import { listStartedRoundIds } from './storage';
 
@@ -21,13 +21,15 @@ export async function transferOwnership({ services, trx, event }: EventChange, s
 }
 
 /** Takes the member out of the rounds still to be played. Their row stays, and with it their points and expenses. */
-export async function markMemberLeft({ trx, event }: EventChange, member: EventMember): Promise<void> {
+export async function markMemberLeft(change: EventChange, member: EventMember): Promise<void> {
+  const { trx, event } = change;
   await trx('event_members').where('id', member.id).update({ has_left: true, role: 'player' });
   for (const plan of event.rounds.filter(({ roundStatus }) => roundStatus === null)) {
     const changedPlan = removePlanMember(plan, member.id, randomUUID);
     if (!isDeepStrictEqual(changedPlan, plan)) await writePlan(trx, event.id, changedPlan);
   }
   if (member.userId === null) return;
+  if (isOrganizer(member)) await revokeRoundLinks(change);
   await trx('event_join_requests').where({ event_id: event.id, user_id: member.userId }).delete();
   await reauthorizeSockets(trx, getUserChannel(member.userId));
 }

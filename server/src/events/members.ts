@@ -12,11 +12,15 @@ import {
 } from '@golf/core';
 import { getUser } from '../accounts/users';
 import { isUniqueViolation } from '../database/connection';
+import { createLinkToken } from '../http/link-token';
 import { createNotification } from '../notifications/create-notification';
+import { reauthorizeSockets } from '../realtime/publish';
+import { getRoundChannel } from '../rounds/save-round';
 import { requireEventOrganizer } from './access';
 import { requirePlanningAccess, type EventChange } from './change-event';
 import { closeJoinRequest } from './join-requests';
 import { authorizePeople } from './people';
+import { listStartedRoundIds } from './storage';
 
 export function getCurrentMember(event: GolfEvent, memberId: string): EventMember {
   const member = event.members.find(({ id, hasLeft }) => id === memberId && !hasLeft);
@@ -37,8 +41,14 @@ async function upsertMember(
     .catch((error: unknown) => {
       throw isUniqueViolation(error) ? new ApiError('conflict', 'That member id is already in use.') : error;
     });
-  const memberIds = await trx('event_members').where({ event_id: event.id, has_left: false }).pluck('id');
-  if (memberIds.length > EVENT_LIMITS.members) throw new ApiError('conflict', MEMBER_LIMIT_MESSAGE);
+  const rows = await trx('event_members').where('event_id', event.id).select<{ has_left: boolean }[]>('has_left');
+  if (rows.filter((row) => !row.has_left).length > EVENT_LIMITS.members)
+    throw new ApiError('conflict', MEMBER_LIMIT_MESSAGE);
+  if (rows.length > EVENT_LIMITS.membersEver)
+    throw new ApiError(
+      'conflict',
+      `An event has at most ${EVENT_LIMITS.membersEver} members, counting those who left.`,
+    );
 }
 
 export async function requireProfile({ services, trx }: EventChange, userId: string): Promise<void> {
@@ -90,7 +100,16 @@ function requireTeamChangeAllowed(event: GolfEvent, member: EventMember, teamId:
   }
 }
 
-async function updateMember({ trx, event }: EventChange, update: MemberUpdate): Promise<void> {
+/** An organizer can read the links of every started round, so those links end with their role. */
+export async function revokeRoundLinks({ trx, event }: EventChange): Promise<void> {
+  for (const roundId of listStartedRoundIds(event)) {
+    await trx('rounds').where('id', roundId).update({ invitation_token: createLinkToken() });
+    await reauthorizeSockets(trx, getRoundChannel(roundId));
+  }
+}
+
+async function updateMember(change: EventChange, update: MemberUpdate): Promise<void> {
+  const { trx, event } = change;
   const { id, name, handicapIndex, role, teamId, teeName } = update;
   const member = getCurrentMember(event, id);
   if (role !== undefined && member.role === 'owner')
@@ -102,6 +121,7 @@ async function updateMember({ trx, event }: EventChange, update: MemberUpdate): 
   await trx('event_members')
     .where({ id })
     .update({ id, name, handicap_index: handicapIndex, role, team_id: teamId, tee_name: teeName });
+  if (role === 'player' && member.role === 'organizer') await revokeRoundLinks(change);
 }
 
 /** Roles can change without the paid tier, so that a subscriber can take over a lapsed event. */

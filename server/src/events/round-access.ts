@@ -28,9 +28,14 @@ export function listEventUserIds(db: Knex, eventId: string): Promise<string[]> {
   return db('event_members').where({ event_id: eventId, has_left: false }).whereNotNull('user_id').pluck('user_id');
 }
 
-/** Turns a new round whose event no longer exists into an ordinary round, so that its scores are not refused. */
+/**
+ * Turns a new round whose event no longer exists into an ordinary round, so that its scores are not refused.
+ * Refuses an ordinary round under a planned round's id, which would keep the planned round from starting.
+ */
 export async function detachFromDeletedEvent(db: Knex, round: Round): Promise<Round> {
-  if (round.eventId === null || (await db('events').where('id', round.eventId).first('id'))) return round;
+  if (round.eventId !== null && (await db('events').where('id', round.eventId).first('id'))) return round;
+  if (await db('event_rounds').where('round_id', round.id).first('id'))
+    throw new ApiError('forbidden', 'That round belongs to an event.');
   return { ...round, eventId: null };
 }
 
