@@ -31,7 +31,7 @@ const TEXTS_BY_PURPOSE = {
     title: 'Add course by scan',
     headline: 'The card does the typing',
     summary: 'Pars, hole handicaps and ratings are read from your photo. You check them before anything is saved.',
-    otherSideHint: 'Are the ratings or the other nine on the back? Add that side too.',
+    otherSideHint: 'Are there ratings or holes on the other side? Add it too.',
   },
   round: {
     title: 'Upload scorecard',
