@@ -44,7 +44,7 @@ export interface ExpenseBook extends Pick<GolfEvent, 'members'> {
 }
 
 /** Positive when the member is owed money. */
-export function getLedgerBalance({ paidMinor, shareMinor, repaidMinor }: LedgerRow): number {
+function getLedgerBalance({ paidMinor, shareMinor, repaidMinor }: LedgerRow): number {
   return paidMinor - shareMinor + repaidMinor;
 }
 
