@@ -12,6 +12,7 @@ import {
   requireRoundAccess,
   authorizeAddedPlayers,
 } from './access';
+import { consumeBatchLimits } from './batch-limits';
 import { findOutcomes, saveOutcomes } from './op-outcomes';
 import { saveRound, type ScoreChange } from './save-round';
 import { createRoundNotFoundError, getStoredRound, lockRound, lockRoundForCreation, type StoredRound } from './storage';
@@ -117,6 +118,7 @@ async function applyBatch(
 /** Applies a batch of ops and their acknowledgements in one transaction. An empty batch only reads. */
 export async function syncRound(services: Services, context: OpContext, request: SyncRequest): Promise<SyncReply> {
   const now = services.clock.now();
+  await consumeBatchLimits(services, context, request.ops);
   if (request.ops.length > 0) return services.db.transaction((trx) => applyBatch(services, trx, context, request, now));
 
   const storedRound = await getStoredRound(services.db, context.roundId);
