@@ -42,6 +42,12 @@ test('confirming an unchanged index restarts the period', async () => {
   expect(await countRemindersAfter({ days: 13 }, { days: 1 })).toEqual([0, 1]);
 });
 
+test('confirming the index marks its reminder as read', async () => {
+  await countRemindersAfter({ days: 14 });
+  await alex.put('/me/handicap', { handicapIndex: 12.4 });
+  expect(await fetchInboxItems(alex)).toMatchObject([{ isRead: true }]);
+});
+
 test('the period follows the user’s setting', async () => {
   await alex.put('/me/reminders', { reminderDays: 7 });
   expect(await countRemindersAfter({ days: 6 }, { days: 1 }, { days: 7 })).toEqual([0, 1, 1]);

@@ -4,6 +4,7 @@ import { formatHandicapIndex } from '../handicaps/handicap-index';
 import type { ScheduledNotification } from './notification';
 
 export const HANDICAP_REMINDER_KIND = 'handicapReminder';
+export const HANDICAP_REMINDER_PATH = '/profile';
 
 const DAY_MS = 24 * 60 * 60_000;
 const UPCOMING_REMINDER_COUNT = 12;
@@ -21,7 +22,7 @@ function createReminder(settings: ReminderSettings, periodCount: number): Schedu
     key: `${HANDICAP_REMINDER_KIND}:${dueAt}`,
     title: `Still playing off ${formatHandicapIndex(settings.handicapIndex)}?`,
     body: `Your index is ${dayCount} days old. Confirm or update it to keep the strokes fair.`,
-    path: '/profile',
+    path: HANDICAP_REMINDER_PATH,
     dueAt,
   };
 }

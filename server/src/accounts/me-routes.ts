@@ -1,7 +1,8 @@
-import { handicapUpdateSchema, profileSchema, reminderSettingsSchema } from '@golf/core';
+import { HANDICAP_REMINDER_PATH, handicapUpdateSchema, profileSchema, reminderSettingsSchema } from '@golf/core';
 import { Hono } from 'hono';
 import type { AppEnv } from '../http/env';
 import { validateInput } from '../http/validation';
+import { markPathsRead } from '../notifications/inbox';
 import { requireUser } from './sessions';
 import { getUser, saveHandicapIndex, saveProfile, saveReminderDays } from './users';
 
@@ -17,6 +18,7 @@ export const meRoutes = new Hono<AppEnv>()
   .put('/handicap', requireUser, validateInput('json', handicapUpdateSchema), async (context) => {
     const { services, userId } = context.var;
     await saveHandicapIndex(services, userId, context.req.valid('json').handicapIndex);
+    await markPathsRead(services.db, userId, [HANDICAP_REMINDER_PATH]);
     return context.json(await getUser(services, userId));
   })
   .put('/reminders', requireUser, validateInput('json', reminderSettingsSchema), async (context) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, type FriendRequestAnswer } from '@golf/core';
 import type { Knex } from 'knex';
 import { getUser } from '../accounts/users';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit';
 import { createNotification, withdrawNotifications } from '../notifications/create-notification';
 import { markPathsRead } from '../notifications/inbox';
@@ -27,7 +28,7 @@ interface FriendshipRow {
 async function lockPair(trx: Knex.Transaction, userId: string, otherId: string): Promise<FriendshipRow | undefined> {
   if (userId === otherId) throw new ApiError('invalid', 'That’s your own account.');
   const pairIds = [userId, otherId].sort();
-  await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [pairIds.join()]);
+  await acquireAdvisoryLock(trx, pairIds.join());
   const foundIds = await trx('users').whereIn('id', pairIds).whereNotNull('username').forKeyShare().pluck('id');
   if (!foundIds.includes(userId)) throw new ApiError('forbidden', 'Finish your profile first.');
   if (!foundIds.includes(otherId)) throw createPersonNotFoundError();
