@@ -6,8 +6,16 @@ import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from 
 const BOTTOM_OFFSET = 136;
 
 const useStyles = createThemedStyles((colors) => ({
-  toast: { backgroundColor: colors.bandRaised, borderRadius: RADIUS.control },
-  title: { ...TYPOGRAPHY.body, fontWeight: 'normal', color: colors.onBand },
+  toast: {
+    backgroundColor: colors.bandRaised,
+    borderRadius: RADIUS.control,
+    minHeight: 52,
+    paddingVertical: SPACING.xs,
+    paddingRight: SPACING.xs,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  buttons: { marginTop: 0 },
+  title: { flex: 1, ...TYPOGRAPHY.body, fontWeight: 'normal', color: colors.onBand },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
@@ -29,6 +37,8 @@ export function ToastHost(): ReactNode {
       visibleToasts={2}
       toastOptions={{
         style: styles.toast,
+        textContainerStyle: styles.content,
+        buttonsStyle: styles.buttons,
         titleStyle: styles.title,
         actionButtonStyle: styles.action,
         actionButtonTextStyle: styles.actionLabel,
