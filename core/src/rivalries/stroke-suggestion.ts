@@ -4,7 +4,7 @@ import { createScoredBalls, type ScoredBall } from '../formats/scored-ball';
 import { allocateStrokes } from '../handicaps/stroke-allocation';
 import { createPlayerCards, type PlayerCard } from '../rounds/player-card';
 import { getPlayer, type Cell, type Round } from '../rounds/round';
-import { countOutcomes, type Meeting, type WinRecord } from './meetings';
+import { countOutcomes, listSharedMatches, type Meeting, type WinRecord } from './meetings';
 import { createRoundEntries, findPersonId } from './round-entry';
 
 const RUN_LENGTH = 6;
@@ -17,6 +17,21 @@ export interface StrokeSuggestion {
   /** The first person's record over the run, as played and with `extraStrokes`. */
   actualRecord: WinRecord;
   replayedRecord: WinRecord;
+}
+
+type ReplayResult = Pick<Meeting, 'outcome' | 'relativeMargin'>;
+
+/** A run replayed with `extraStrokes`, from the receiver's viewpoint. */
+interface Trial {
+  extraStrokes: number;
+  outcomes: number[];
+  balance: number;
+  margin: number;
+}
+
+/** Negative when `left` is closer to level. */
+function compareTrials(left: Trial, right: Trial): number {
+  return Math.abs(left.balance) - Math.abs(right.balance) || Math.abs(left.margin) - Math.abs(right.margin);
 }
 
 /** Returns the last meetings when one person won at least `LOPSIDED_BALANCE` more of them, otherwise none. */
@@ -43,8 +58,13 @@ function adjustCells(
   return cells;
 }
 
-/** Returns a function that gives the receiver's outcome over the holes played, with extra strokes per 18 holes. */
-function createReplay(round: Round, meeting: Meeting, receiverId: string, giverId: string): (extra: number) => number {
+/** Returns a function that gives the receiver's result over the holes played, with extra strokes per 18 holes. */
+function createReplay(
+  round: Round,
+  meeting: Meeting,
+  receiverId: string,
+  giverId: string,
+): (extraStrokes: number) => ReplayResult {
   const match = getItem(round.matches, meeting.matchIndex);
   const cards = createPlayerCards(round);
   const balls = createScoredBalls(round, match, cards);
@@ -67,14 +87,16 @@ function createReplay(round: Round, meeting: Meeting, receiverId: string, giverI
     };
     const replayed: Round = { ...round, scores, matches: [match], concessions: [], ending: 'settle' };
     const entries = createRoundEntries(replayed, scoreRound(replayed));
-    const getRank = (personId: string): number => entries.get(personId)?.matches[0]?.rank ?? 1;
-    return Math.sign(getRank(giverId) - getRank(receiverId));
+    const [own, other] = [entries.get(receiverId), entries.get(giverId)];
+    // A match conceded before any hole was counted has nothing to replay.
+    if (!own || !other) return { outcome: 0, relativeMargin: 0 };
+    return getItem(listSharedMatches([{ ...meeting, own, other }]).meetings, 0);
   };
 }
 
 /**
- * Replays `run` with more and more strokes for whoever lost it, and returns the fewest that bring it closest to level.
- * Returns null when strokes would not have brought it closer.
+ * Replays `run` with more and more strokes for whoever lost it, and returns the number that brings its record, and
+ * then its total margin, closest to level. Returns null when strokes would not have brought the record closer.
  */
 export function suggestStrokes(
   run: readonly Meeting[],
@@ -89,19 +111,24 @@ export function suggestStrokes(
     createReplay(requireDefined(roundsById.get(meeting.roundId), 'a meeting’s round'), meeting, receiverId, giverId),
   );
 
-  let suggestion: StrokeSuggestion | null = null;
-  let balance = sumNumbers(replays.map((replay) => replay(0)));
-  let smallestImbalance = Math.abs(balance);
-  for (let extraStrokes = 1; extraStrokes <= MAX_EXTRA_STROKES && balance < 0; extraStrokes++) {
-    const outcomes = replays.map((replay) => replay(extraStrokes));
-    balance = sumNumbers(outcomes);
-    if (Math.abs(balance) >= smallestImbalance) continue;
-    smallestImbalance = Math.abs(balance);
-    suggestion = {
-      extraStrokes: extraStrokes * sign,
-      actualRecord: countOutcomes(actualOutcomes),
-      replayedRecord: countOutcomes(outcomes.map((outcome) => outcome * sign)),
-    };
+  const runTrial = (extraStrokes: number): Trial => {
+    const results = replays.map((replay) => replay(extraStrokes));
+    const outcomes = results.map(({ outcome }) => outcome);
+    const margin = sumNumbers(results.map(({ outcome, relativeMargin }) => outcome * relativeMargin));
+    return { extraStrokes, outcomes, balance: sumNumbers(outcomes), margin };
+  };
+
+  const asPlayed = runTrial(0);
+  let best = asPlayed;
+  let trial = asPlayed;
+  while (trial.balance <= 0 && trial.extraStrokes < MAX_EXTRA_STROKES) {
+    trial = runTrial(trial.extraStrokes + 1);
+    if (compareTrials(trial, best) < 0) best = trial;
   }
-  return suggestion;
+  if (Math.abs(best.balance) === Math.abs(asPlayed.balance)) return null;
+  return {
+    extraStrokes: best.extraStrokes * sign,
+    actualRecord: countOutcomes(actualOutcomes),
+    replayedRecord: countOutcomes(best.outcomes.map((outcome) => outcome * sign)),
+  };
 }

@@ -133,12 +133,17 @@ describe('the stroke suggestion', () => {
     expect(suggest([WIN, WIN, LOSS, WIN])).toBeNull();
   });
 
-  test('is the fewest strokes that level the run', () => {
+  test('levels the run', () => {
     expect(suggest([WIN, WIN, WIN], 'Ben', 'Ann')).toEqual({
       extraStrokes: 2,
       actualRecord: { won: 0, lost: 3, halved: 0 },
       replayedRecord: { won: 0, lost: 0, halved: 3 },
     });
+  });
+
+  test('levels the margins when an odd number of matches cannot be level', () => {
+    const rout = createSinglesRound('============AAAAAA');
+    expect(suggest([rout, rout, WIN], 'Ben', 'Ann').extraStrokes).toBeGreaterThan(3);
   });
 
   test('is the same from the winner’s side', () => {

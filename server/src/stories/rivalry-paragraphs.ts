@@ -10,17 +10,22 @@ import { listSharedRounds, type PersonPair } from '../rivalries/entries';
 export async function writeRivalryParagraphs(db: Knex, { round, result }: ScoredRound): Promise<Map<string, string>> {
   const subjects = result.matches.flatMap((matchResult, matchIndex) => {
     const rivals = findStoryRivals(round, matchResult);
-    return rivals ? { matchId: matchResult.matchId, matchIndex, rivals } : [];
+    if (!rivals) return [];
+    const pair: PersonPair = [rivals[0].personId, rivals[1].personId];
+    return { matchId: matchResult.matchId, matchIndex, rivals, pair };
   });
-  const pairs = subjects.map(({ rivals: [first, second] }): PersonPair => [first.personId, second.personId]);
-  const histories = await listSharedRounds(db, pairs);
+  const pairsByKey = new Map(subjects.map(({ pair }) => [pair.join(), pair]));
+  const histories = await listSharedRounds(db, [...pairsByKey.values()]);
+  const meetingsByKey = new Map(
+    [...pairsByKey.keys()].map((key, pairIndex) => [key, listSharedMatches(getItem(histories, pairIndex)).meetings]),
+  );
 
   const paragraphs = new Map<string, string>();
-  subjects.forEach(({ matchId, matchIndex, rivals }, subjectIndex) => {
-    const { meetings } = listSharedMatches(getItem(histories, subjectIndex));
+  for (const { matchId, matchIndex, rivals, pair } of subjects) {
+    const meetings = meetingsByKey.get(pair.join()) ?? [];
     const index = meetings.findIndex((meeting) => meeting.roundId === round.id && meeting.matchIndex === matchIndex);
     const outcomes = meetings.slice(0, index + 1).map((meeting) => meeting.outcome);
     if (outcomes.length > 0) paragraphs.set(matchId, describeRivalryEffect(matchId, rivals, outcomes));
-  });
+  }
   return paragraphs;
 }

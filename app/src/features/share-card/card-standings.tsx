@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   marker: { alignSelf: 'stretch', minWidth: SPACING.sm, justifyContent: 'center' },
   rank: { width: 32 },
   name: { flex: 1 },
-  longName: { fontSize: 14, lineHeight: 15 },
+  longName: { fontSize: 13, lineHeight: 14 },
   figure: { maxWidth: '40%' },
   points: { width: 48, textAlign: 'right' },
 });

@@ -16,7 +16,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
 }));
 
-export function MatchSwing({ round, matchResult }: MatchViewProps & { match?: unknown }): ReactNode {
+export function MatchSwing({ round, matchResult }: MatchViewProps): ReactNode {
   const styles = useStyles();
   if (matchResult.kind !== 'matchPlay' || matchResult.holesCounted === 0) return null;
   return (

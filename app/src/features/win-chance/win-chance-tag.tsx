@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 });
 
 /** The favourite's chance in an undecided match-play match. A long name is cut short; the figure never is. */
-export function WinChanceTag({ round, matchResult }: MatchViewProps & { match?: unknown }): ReactNode {
+export function WinChanceTag({ round, matchResult }: MatchViewProps): ReactNode {
   const favorite = findFavorite(round, matchResult);
   if (!favorite) return null;
   const { name, percentage } = favorite;
