@@ -39,11 +39,9 @@ export async function findActiveSubscription(
 export async function submitPurchase(services: Services, userId: string, store: string, token: string): Promise<void> {
   await consumeRateLimit(services, PURCHASE_CHECKS_PER_USER, userId);
   const report = await getStore(services.stores, store).verifyPurchase(token);
-  await services.db.transaction(async (trx) => {
-    const ownerId = await applyReport(trx, store, report, userId);
-    if (ownerId !== userId)
-      throw new ApiError('conflict', 'That subscription belongs to another Golf Match account. Sign in to that one.');
-  });
+  const ownerId = await services.db.transaction((trx) => applyReport(trx, store, report, userId));
+  if (ownerId !== userId)
+    throw new ApiError('conflict', 'That subscription belongs to another Golf Match account. Sign in to that one.');
 }
 
 /** Any failure rejects, so that the store delivers the notification again. */

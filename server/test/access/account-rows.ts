@@ -63,9 +63,8 @@ export const ACCOUNT_ROWS = [
   },
   {
     route: 'POST /api/subscriptions/purchases',
-    allowed: ['free'],
-    conflict: listAccountsExcept('free'),
-    createInput: ({ free }) => ({ body: { store: 'pretendStore', token: `paid.${free.id}.${randomUUID()}` } }),
+    allowed: ACCOUNTS,
+    createInput: ({ sender }) => ({ body: { store: 'pretendStore', token: `paid.${sender.id}.${randomUUID()}` } }),
   },
   {
     route: 'POST /api/subscriptions/notifications/:store',

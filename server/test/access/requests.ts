@@ -12,8 +12,9 @@ export function createRequest(route, { params = [], query = {}, body = undefined
   };
 }
 
-export function createRowInput(row, scenario) {
-  return row.createInput?.(scenario) ?? {};
+/** `sender` is the account of `role`. A role without an account sends the owner's request. */
+export function createRowInput(row, scenario, role = 'owner') {
+  return row.createInput?.({ ...scenario, sender: scenario[role] ?? scenario.owner }) ?? {};
 }
 
 /** Sends `request` as it is, and resolves with the response's status and text. */
@@ -26,5 +27,9 @@ export async function sendRequest(server, { path, headers, ...options }, token =
 }
 
 export function sendRowRequest(server, scenario, row, role) {
-  return sendRequest(server, createRequest(row.route, createRowInput(row, scenario)), scenario.tokensByRole[role]);
+  return sendRequest(
+    server,
+    createRequest(row.route, createRowInput(row, scenario, role)),
+    scenario.tokensByRole[role],
+  );
 }
