@@ -124,6 +124,7 @@ test('journey: saturday', async ({ openPhone, server }) => {
     await expect(nextPage.getByRole('heading', { name: 'Hole 10' })).toBeVisible();
     await expect(getMatchStatus(nextPage)).toHaveText('Not started');
     await expect(nextPage.getByTestId('match-row')).toHaveCount(2);
+    await expect(nextPage.getByRole('heading', { name: 'Head to head' })).toBeVisible();
     await selectMenuItem(nextPage, 'Edit round');
     await expect(nextPage.getByRole('button', { name: /^Priya Index 18.0 · Red/ })).toBeVisible();
     await expect(

@@ -1,44 +1,54 @@
 import { joinNames, listRecentGroups, type RoundListItem } from '@golf/core';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/context';
 import { Button } from '../../ui/button';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
+import { Column, Panel, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
 import { usePlayAgainMutation } from '../rounds/use-play-again';
 import { useRoundDownload } from './use-round-download';
 
 const MAX_GROUPS = 3;
 const MAX_NAMES = 3;
 
-function describeCompany(names: string[]): string {
+const styles = StyleSheet.create({ texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } });
+
+function formatGroupName(names: string[]): string {
   if (names.length === 0) return 'On your own';
   if (names.length <= MAX_NAMES) return joinNames(names);
   return joinNames([...names.slice(0, MAX_NAMES), `${names.length - MAX_NAMES} more`]);
 }
 
-function RecentGroupRow({ item }: { item: RoundListItem }): ReactNode {
+function RecentGroupCard({ item }: { item: RoundListItem }): ReactNode {
   const { userId } = useAccount();
   const { id, players, matches, courseName } = item.summary;
   const { mutate, isPending } = usePlayAgainMutation(id);
   useRoundDownload(item);
-  const company = describeCompany(players.filter((player) => player.userId !== userId).map((player) => player.name));
+  const groupName = formatGroupName(players.filter((player) => player.userId !== userId).map((player) => player.name));
   return (
-    <ListRow
-      title={company}
-      subtitle={[courseName, ...new Set(matches.map((match) => match.title))].join(' · ')}
-      trailing={
+    <Panel isPadded>
+      <Row gap="md" isWrapping>
+        <Column gap="xxs" style={styles.texts}>
+          <Text variant="bodyStrong">{groupName}</Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {courseName}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {[...new Set(matches.map((match) => match.title))].join(' · ') || 'Card only'}
+          </Text>
+        </Column>
         <Button
           label="Play again"
-          accessibilityLabel={`Play again: ${company}`}
+          accessibilityLabel={`Play again: ${groupName}`}
           variant="secondary"
           icon={RotateCw}
           isBusy={isPending}
           onPress={mutate}
         />
-      }
-    />
+      </Row>
+    </Panel>
   );
 }
 
@@ -47,11 +57,9 @@ export function RecentGroups({ items }: { items: RoundListItem[] }): ReactNode {
   if (groupItems.length === 0) return null;
   return (
     <Section title="Recent groups">
-      <Panel>
-        {groupItems.map((item) => (
-          <RecentGroupRow key={item.summary.id} item={item} />
-        ))}
-      </Panel>
+      {groupItems.map((item) => (
+        <RecentGroupCard key={item.summary.id} item={item} />
+      ))}
     </Section>
   );
 }

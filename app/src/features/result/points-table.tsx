@@ -9,7 +9,7 @@ import {
 } from '@golf/core';
 import type { PublicRound, RoundResult } from '@golf/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Disclosure } from '../../ui/disclosure';
 import { Column, Panel } from '../../ui/layout';
 import { Section } from '../../ui/section';
@@ -19,6 +19,7 @@ import type { MatchViewProps } from '../scoring/match-status';
 import { HoleReasonList } from './hole-reason-list';
 
 const MAX_BAR_WIDTH = 28;
+const MIN_WINDOW_WIDTH_FOR_BARS = 360;
 
 const useStyles = createThemedStyles((colors) => ({
   player: {
@@ -58,7 +59,8 @@ export function PointsFigure({ points, variant }: { points: number; variant: Tex
 function PointsBar({ points, maxPoints }: { points: number; maxPoints: number }): ReactNode {
   const styles = useStyles();
   const backgroundColor = useColors()[getPointsColor(points)];
-  if (maxPoints === 0) return null;
+  const { width } = useWindowDimensions();
+  if (maxPoints === 0 || width < MIN_WINDOW_WIDTH_FOR_BARS) return null;
   const offset = (points / maxPoints) * MAX_BAR_WIDTH;
   return (
     <View style={styles.barTrack}>

@@ -44,11 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
   buttons: { flexGrow: 1, maxHeight: 60, alignItems: 'stretch' },
 }));
 
-const StrokesLabel = memoByValue(function StrokesLabel({
-  ballName,
-  matchLabel,
-  strokeCount,
-}: HoleStrokes & { ballName: string }): ReactNode {
+function StrokesLabel({ ballName, matchLabel, strokeCount }: HoleStrokes & { ballName: string }): ReactNode {
   const label = `${ballName} ${describeHoleStrokes(strokeCount)}`;
   return (
     <Row
@@ -65,6 +61,29 @@ const StrokesLabel = memoByValue(function StrokesLabel({
         </Text>
       )}
     </Row>
+  );
+}
+
+const BallHeading = memoByValue(function BallHeading({
+  ballName,
+  side,
+  strokes,
+}: Pick<BallRowProps, 'ballName' | 'side' | 'strokes'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {side && (
+        <View style={styles.sideMarker}>
+          <SlantedFill color={getSideFill(side)} />
+        </View>
+      )}
+      <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        {ballName}
+      </Text>
+      {strokes.map((entry, index) => (
+        <StrokesLabel key={index} ballName={ballName} {...entry} />
+      ))}
+    </>
   );
 });
 
@@ -88,17 +107,7 @@ export const BallRow = memoByValue(function BallRow({
   return (
     <View style={styles.row}>
       <Row>
-        {side && (
-          <View style={styles.sideMarker}>
-            <SlantedFill color={getSideFill(side)} />
-          </View>
-        )}
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-          {ballName}
-        </Text>
-        {strokes.map((entry, index) => (
-          <StrokesLabel key={index} ballName={ballName} {...entry} />
-        ))}
+        <BallHeading ballName={ballName} side={side} strokes={strokes} />
         <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
           {detail}
         </Text>

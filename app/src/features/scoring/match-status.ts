@@ -28,8 +28,14 @@ export interface MatchStatus {
   badge: 'Final' | 'Dormie' | null;
 }
 
-export function createMatchStatus(round: PublicRound, matchResult: MatchResult): MatchStatus {
+/** `shownWaitingText` is already on screen, so the caption keeps to the next hole instead of repeating it. */
+export function createMatchStatus(
+  round: PublicRound,
+  matchResult: MatchResult,
+  shownWaitingText?: string | null,
+): MatchStatus {
   const { match, kind, headline, leaderIds, isFinal } = matchResult;
+  const waitingText = describeWaiting(round, matchResult);
   const liveBadge = kind === 'matchPlay' && matchResult.isDormie ? 'Dormie' : null;
   return {
     title: `${match.isSide ? 'Side ' : ''}${getMatchTitle(match)}`,
@@ -38,7 +44,7 @@ export function createMatchStatus(round: PublicRound, matchResult: MatchResult):
     leaderNames: joinNames(getPlayerNames(round, leaderIds)),
     leadingSide: findPlayerSide(match, leaderIds[0]),
     caption:
-      describeWaiting(round, matchResult) ??
+      (waitingText === shownWaitingText ? null : waitingText) ??
       describeNextHole(round, matchResult) ??
       describeBetTally(round, matchResult),
     badge: isFinal ? 'Final' : liveBadge,

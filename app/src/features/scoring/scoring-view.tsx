@@ -1,4 +1,4 @@
-import { getBallTee, isNassau, type MatchResult } from '@golf/core';
+import { describeWaiting, getBallTee, isNassau, type MatchResult } from '@golf/core';
 import { useFocusEffect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -73,7 +73,7 @@ export function ScoringView({
     <MatchRow
       key={matchResult.matchId}
       matchId={matchResult.matchId}
-      status={createMatchStatus(round, matchResult)}
+      status={createMatchStatus(round, matchResult, mainResult && describeWaiting(round, mainResult))}
       onPress={setOpenMatchId}
     />
   );

@@ -1,7 +1,12 @@
 import { allowanceSchema, createDecimalTextSchema, getAllowances, stakeSchema, type Match } from '@golf/core';
+import { z } from 'zod';
 
 const allowanceTextSchema = createDecimalTextSchema('Enter a percentage, like 90.').pipe(allowanceSchema);
-const stakeTextSchema = createDecimalTextSchema('Enter a number of points, like 2.').pipe(stakeSchema);
+const stakeTextSchema = z
+  .string()
+  .refine((text) => !/[.,]\d{3}/.test(text), 'Use at most two decimals, and no separator for thousands.')
+  .pipe(createDecimalTextSchema('Enter a number of points, like 2.'))
+  .pipe(stakeSchema);
 
 /** A match being edited, with the text typed into its number fields. */
 export interface MatchDraft {
