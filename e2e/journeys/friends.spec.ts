@@ -70,11 +70,15 @@ test('a match final arrives in the inbox, opens the round and is then read', asy
 test('a browser with permission shows a friend request as a system notification', async ({ openPhone, server }) => {
   const page = await openPhone(sam, '/', { permissions: ['notifications'] });
   await waitUntil(() => server.db('devices').join('sessions', 'id', 'session_id').where('user_id', sam.id).first());
+  // Records each call that the browser accepts. Polling `getNotifications` during that call can miss the notification.
+  await page.evaluate(() => {
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    window.shownTitles = [];
+    ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+      await showNotification.call(this, title, options);
+      window.shownTitles.push(title);
+    };
+  });
   await alex.put(`/friends/${sam.id}/request`);
-  const listShownTitles = () =>
-    page.evaluate(async () => {
-      const registration = await navigator.serviceWorker.ready;
-      return (await registration.getNotifications()).map((notification) => notification.title);
-    });
-  await expect.poll(listShownTitles).toEqual(['Friend request']);
+  await expect.poll(() => page.evaluate(() => window.shownTitles)).toEqual(['Friend request']);
 });
