@@ -46,6 +46,7 @@ export async function up(db: Knex): Promise<void> {
       event_id uuid not null references events on delete cascade,
       sequence bigint generated always as identity,
       round_id uuid not null unique default gen_random_uuid(),
+      round_status text,
       revision integer not null,
       date date not null,
       is_skipped boolean not null,

@@ -122,6 +122,12 @@ describe('a started round', () => {
     expect((await jo.post(`/invitations/${invitationToken}`, { playerId: null })).status).toBe(404);
   });
 
+  test('finishes its event once its match is decided, with holes unplayed', async () => {
+    const { sam, event } = await createPlannedEvent(server);
+    await playSinglesHoles(sam, await startPlannedRound(sam, event), 'AAAAAAAAAA');
+    expect((await sam.get('/events')).body.events).toMatchObject([{ finalRoundCount: 1, isFinished: true }]);
+  });
+
   test('cannot be deleted by the player who started it', async () => {
     const { sam, event } = await createPlannedEvent(server);
     expect((await sam.delete(`/rounds/${(await startPlannedRound(sam, event)).id}`)).status).toBe(403);

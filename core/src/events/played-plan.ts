@@ -1,10 +1,16 @@
 import { createRange, getItem } from '../collections';
+import type { RoundResult, RoundStatus } from '../formats/result';
 import type { Match } from '../rounds/match';
 import type { Round } from '../rounds/round';
 import type { GolfEvent } from './event';
 import { findPlayableFormat, hasSides } from './event-formats';
 import type { RoundPlan, Substitute } from './planned-round';
 import { isSamePerson, mapPlayersToMembers } from './round-setup';
+
+/** For its event a round is final once every match is decided, because groups walk in without completing the card. */
+export function getEventRoundStatus({ status, matches }: RoundResult): RoundStatus {
+  return status === 'live' && matches.length > 0 && matches.every((match) => match.isFinal) ? 'final' : status;
+}
 
 function getSides(match: Match): string[][] {
   return 'sides' in match ? match.sides : [match.playerIds];

@@ -14,9 +14,9 @@ const SELECT_SUMMARIES = `
     ) people,
     lateral (
       select count(*)::int as "roundCount", min(date) as "firstDate", max(date) as "lastDate",
-        count(*) filter (where summary ->> 'status' = 'final')::int as "finalRoundCount",
-        count(*) filter (where summary ->> 'status' = 'live')::int as "liveRoundCount"
-      from event_rounds plans left join rounds on rounds.id = round_id and rounds.event_id = events.id
+        count(*) filter (where round_status = 'final')::int as "finalRoundCount",
+        count(*) filter (where round_status = 'live')::int as "liveRoundCount"
+      from event_rounds plans
       where plans.event_id = events.id and not is_removed and not is_skipped
     ) schedule
   where id = any(:eventIds)

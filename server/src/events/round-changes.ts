@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   applyRoundToPlan,
+  getEventRoundStatus,
   normalizePlan,
   removePlanMember,
   type GolfEvent,
@@ -36,12 +37,14 @@ export async function handleRoundChange(
   const eventId = (after ?? before)?.round.eventId;
   if (!eventId) return;
   const hasLineupChanged = serializeLineup(before?.round) !== serializeLineup(after?.round);
-  if (hasLineupChanged) {
-    const event = await lockEvent(trx, eventId, clock.now());
-    const plan = event.rounds.find((candidate) => candidate.roundId === roundId);
-    if (plan && after) await writePlan(trx, eventId, applyRoundToPlan(event, plan, after.round));
-    else if (plan) await reopenPlan(trx, event, plan);
-  }
-  if (hasLineupChanged || before?.result.status !== after?.result.status)
-    await announceEventChange(trx, eventId, clock.now());
+  const status = after && getEventRoundStatus(after.result);
+  if (!hasLineupChanged && status === (before && getEventRoundStatus(before.result))) return;
+
+  const event = await lockEvent(trx, eventId, clock.now());
+  const plan = event.rounds.find((candidate) => candidate.roundId === roundId);
+  if (!plan) return;
+  await trx('event_rounds').where('id', plan.id).update({ round_status: status });
+  if (after === null) await reopenPlan(trx, event, plan);
+  else if (hasLineupChanged) await writePlan(trx, eventId, applyRoundToPlan(event, plan, after.round));
+  await announceEventChange(trx, eventId, clock.now());
 }

@@ -27,8 +27,8 @@ const SELECT_EVENT = `
     to_json(array(
       select plan || jsonb_build_object(
         'id', plans.id, 'revision', revision, 'date', date, 'isSkipped', is_skipped,
-        'roundId', round_id, 'roundStatus', rounds.summary ->> 'status')
-      from event_rounds plans left join rounds on rounds.id = round_id and rounds.event_id = events.id
+        'roundId', round_id, 'roundStatus', round_status)
+      from event_rounds plans
       where plans.event_id = events.id and not is_removed
       order by date, plan ->> 'firstTeeTime', plans.sequence
     )) as rounds
