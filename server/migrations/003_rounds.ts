@@ -14,6 +14,8 @@ export async function up(db: Knex): Promise<void> {
       updated_at timestamptz not null
     );
     create index on rounds (event_id) where event_id is not null;
+    -- Keeps a compressed four-player round in its row. In the TOAST table, each score would replace several more rows.
+    alter table rounds alter state set storage main, alter summary set storage main;
 
     -- The owner and the account players of each round, with the columns that their lists sort and filter by.
     create table round_members (
@@ -26,8 +28,9 @@ export async function up(db: Knex): Promise<void> {
     );
     create index on round_members (user_id, is_hidden, round_date desc, round_sequence desc);
 
+    -- A batch records its ops before it creates their round, so the foreign key is checked on commit.
     create table round_ops (
-      round_id uuid not null references rounds,
+      round_id uuid not null references rounds initially deferred,
       id uuid not null,
       status text not null,
       reason text,

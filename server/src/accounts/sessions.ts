@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, type Session } from '@golf/core';
 import { createMiddleware } from 'hono/factory';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../database/query';
 import type { AppEnv } from '../http/env';
 import { getUserChannel, reauthorizeSockets } from '../realtime/publish';
 import type { Services } from '../services';
@@ -11,6 +12,11 @@ export interface AuthenticatedSession {
   sessionId: string;
   userId: string;
 }
+
+const selectSession = prepareQuery<AuthenticatedSession>(
+  'selectSession',
+  'select id as "sessionId", user_id as "userId" from sessions where id = :sessionId',
+);
 
 export async function createSession(services: Services, userId: string): Promise<Session> {
   const sessionId = randomUUID();
@@ -23,11 +29,7 @@ export async function authenticateToken(
   token: string | undefined,
 ): Promise<AuthenticatedSession> {
   const sessionId = token ? await sessionTokens.readSessionId(token) : null;
-  const session =
-    sessionId &&
-    (await db('sessions')
-      .where('id', sessionId)
-      .first<AuthenticatedSession | undefined>('id as sessionId', 'user_id as userId'));
+  const [session] = sessionId ? await selectSession(db, { sessionId }) : [];
   if (!session) throw new ApiError('unauthorized', 'Sign in again to carry on.');
   return session;
 }

@@ -1,5 +1,5 @@
 import { API_MARKER_HEADER, ApiError } from '@golf/core';
-import { Hono, type MiddlewareHandler } from 'hono';
+import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
 import { routePath } from 'hono/route';
@@ -22,6 +22,11 @@ const limitBodySize = bodyLimit({
     throw new ApiError('tooLarge', 'That request is larger than 1 MB.');
   },
 });
+
+/** Node enforces Content-Length, so such a request can skip `bodyLimit`, which wraps each body in a costly web stream. */
+function declaresAllowedSize({ req }: Context): boolean {
+  return req.header('transfer-encoding') === undefined && Number(req.header('content-length') ?? 0) <= MAX_BODY_BYTES;
+}
 
 const setApiHeaders: MiddlewareHandler = (context, next) => {
   context.header(API_MARKER_HEADER, '1');
@@ -49,7 +54,7 @@ export function createApp(services: Services, hub: SocketHub, browserAppDirector
     return next();
   });
   app.get('/api/socket', createSocketHandler(hub));
-  app.use('/api/*', logRequest, setApiHeaders, except(IMAGE_UPLOAD_ROUTE, limitBodySize));
+  app.use('/api/*', logRequest, setApiHeaders, except([IMAGE_UPLOAD_ROUTE, declaresAllowedSize], limitBodySize));
   app.route('/api', api);
   app.all('/api/*', () => {
     throw new ApiError('notFound', 'There is no such API route.');

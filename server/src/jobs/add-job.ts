@@ -1,4 +1,5 @@
 import type { Knex } from 'knex';
+import { prepareQuery } from '../database/query';
 
 export interface JobOptions {
   /** Replaces a waiting job of the same name and key. */
@@ -7,6 +8,12 @@ export interface JobOptions {
   maxAttempts?: number;
 }
 
+const insertJob = prepareQuery(
+  'insertJob',
+  `select from graphile_worker.add_job(
+     :name, cast(:payload as json), job_key => :key, run_at => :runAt, max_attempts => :maxAttempts)`,
+);
+
 /** Queues a job. Passing a transaction makes the job commit or roll back with it. */
 export async function addJob(
   db: Knex,
@@ -14,12 +21,12 @@ export async function addJob(
   payload: object,
   { key, runAt, maxAttempts }: JobOptions = {},
 ): Promise<void> {
-  await db.raw('select graphile_worker.add_job(?, ?::json, job_key => ?, run_at => ?, max_attempts => ?)', [
+  await insertJob(db, {
     name,
-    JSON.stringify(payload),
+    payload: JSON.stringify(payload),
     // graphile-worker's keys are global across job names.
-    key === undefined ? null : `${name}:${key}`,
-    runAt ?? null,
-    maxAttempts ?? null,
-  ]);
+    key: key === undefined ? null : `${name}:${key}`,
+    runAt: runAt ?? null,
+    maxAttempts: maxAttempts ?? null,
+  });
 }

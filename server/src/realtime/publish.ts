@@ -1,7 +1,12 @@
 import type { ChannelMessage } from '@golf/core';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../database/query';
 
 export const NOTIFY_CHANNEL = 'realtime';
+/** The SQL expression that sends `:notification`, the JSON of a `RealtimeNotification`. */
+export const NOTIFY_EXPRESSION = `pg_notify('${NOTIFY_CHANNEL}', :notification)`;
+
+const notifyListeners = prepareQuery('notifyListeners', `select ${NOTIFY_EXPRESSION}`);
 
 export type RealtimeNotification =
   { type: 'message'; channel: string; message: ChannelMessage } | { type: 'reauthorize'; channel: string };
@@ -11,7 +16,7 @@ export function getUserChannel(userId: string): string {
 }
 
 async function sendNotification(db: Knex, notification: RealtimeNotification): Promise<void> {
-  await db.raw('select pg_notify(?, ?)', [NOTIFY_CHANNEL, JSON.stringify(notification)]);
+  await notifyListeners(db, { notification: JSON.stringify(notification) });
 }
 
 /** Sends `message` to the channel's sockets on every process, once the transaction commits. */

@@ -1,14 +1,30 @@
-import { scoreRound, summarizeRound, type ChannelMessage, type Round, type ScoreMessage } from '@golf/core';
+import { scoreRound, summarizeRound, type Round, type ScoreMessage } from '@golf/core';
 import type { Knex } from 'knex';
+import { prepareQuery } from '../database/query';
 import type { RoundChange, ScoredRound } from '../feature';
 import { deleteFollowCode, saveFollowCode } from '../follow/follow-codes';
 import { createLinkToken } from '../http/link-token';
-import { publishMessage, reauthorizeSockets } from '../realtime/publish';
+import { NOTIFY_EXPRESSION, publishMessage, reauthorizeSockets, type RealtimeNotification } from '../realtime/publish';
 import type { Services } from '../services';
 import { listMemberIds, saveMembers } from './members';
 import type { StoredRound } from './storage';
 
 export type ScoreChange = Omit<ScoreMessage, 'type' | 'version'>;
+
+// Both statements also notify the round's sockets, which saves a round trip for each score.
+const insertRound = prepareQuery(
+  'insertRound',
+  `insert into rounds (id, version, invitation_token, event_id, state, summary, updated_at)
+   values (:roundId, :version, :invitationToken, :eventId, :state, :summary, :now)
+   returning ${NOTIFY_EXPRESSION}`,
+);
+const updateRound = prepareQuery(
+  'updateRound',
+  `update rounds set version = :version, invitation_token = :invitationToken, event_id = :eventId,
+     state = :state, summary = :summary, updated_at = :now
+   where id = :roundId
+   returning ${NOTIFY_EXPRESSION}`,
+);
 
 export function getRoundChannel(roundId: string): string {
   return `round:${roundId}`;
@@ -18,18 +34,16 @@ function toScoredRound(round: Round): ScoredRound {
   return { round, result: scoreRound(round) };
 }
 
-async function announceChange(
-  services: Services,
-  trx: Knex.Transaction,
-  change: RoundChange,
-  scoreChange?: ScoreChange,
-): Promise<void> {
-  const { roundId, version } = change;
+async function runFeatureHooks(services: Services, trx: Knex.Transaction, change: RoundChange): Promise<void> {
   for (const feature of services.features) await feature.onRoundChange?.(services, trx, change);
-  const message: ChannelMessage = scoreChange
-    ? { type: 'score', ...scoreChange, version }
-    : { type: 'changed', version };
-  await publishMessage(trx, getRoundChannel(roundId), message);
+}
+
+function createChangeNotification(roundId: string, version: number, scoreChange?: ScoreChange): RealtimeNotification {
+  return {
+    type: 'message',
+    channel: getRoundChannel(roundId),
+    message: scoreChange ? { type: 'score', ...scoreChange, version } : { type: 'changed', version },
+  };
 }
 
 /**
@@ -54,16 +68,17 @@ export async function saveRound(
   // A removed member must not rejoin through the link that they already hold.
   const invitationToken = previous && !hasLostMember ? previous.invitationToken : createLinkToken();
 
-  const columns = {
+  if (hasLostMember) await reauthorizeSockets(trx, getRoundChannel(round.id));
+  await (previous ? updateRound : insertRound)(trx, {
+    roundId: round.id,
     version,
-    invitation_token: invitationToken,
-    event_id: round.eventId,
+    invitationToken,
+    eventId: round.eventId,
     state: JSON.stringify(round),
     summary: JSON.stringify(summarizeRound(round, after.result)),
-    updated_at: now,
-  };
-  if (previous) await trx('rounds').where('id', round.id).update(columns);
-  else await trx('rounds').insert({ id: round.id, ...columns });
+    now,
+    notification: JSON.stringify(createChangeNotification(round.id, version, scoreChange)),
+  });
 
   if (before?.round.date !== round.date || previousMemberIds.join() !== memberIds.join()) await saveMembers(trx, round);
   const hasStatusChanged = before?.result.status !== after.result.status;
@@ -71,8 +86,7 @@ export async function saveRound(
     ? await saveFollowCode(trx, { type: 'round', id: round.id }, after.result.status === 'final' ? now : null, now)
     : (previous?.followCode ?? null);
 
-  if (hasLostMember) await reauthorizeSockets(trx, getRoundChannel(round.id));
-  await announceChange(services, trx, { roundId: round.id, version, before, after }, scoreChange);
+  await runFeatureHooks(services, trx, { roundId: round.id, version, before, after });
   return { round, version, invitationToken, followCode };
 }
 
@@ -96,6 +110,7 @@ export async function deleteRound(
   await trx('round_members').where('round_id', roundId).delete();
   await trx('round_ops').where('round_id', roundId).delete();
   await deleteFollowCode(trx, { type: 'round', id: roundId });
-  await announceChange(services, trx, { roundId, version: version + 1, before: toScoredRound(round), after: null });
+  await runFeatureHooks(services, trx, { roundId, version: version + 1, before: toScoredRound(round), after: null });
+  await publishMessage(trx, getRoundChannel(roundId), { type: 'changed', version: version + 1 });
   await reauthorizeSockets(trx, getRoundChannel(roundId));
 }

@@ -1,7 +1,7 @@
 import { ApiError, type Round } from '@golf/core';
 import type { Knex } from 'knex';
 import { acquireAdvisoryLock } from '../database/advisory-lock';
-import { queryRows } from '../database/query';
+import { prepareQuery } from '../database/query';
 import type { FollowCode } from '../follow/follow-codes';
 
 export interface StoredRound {
@@ -23,13 +23,17 @@ const SELECT_ROUND = `
   select state, version, invitation_token, code, expires_at
   from rounds left join follow_codes on target_id = rounds.id and target_type = 'round'
   where rounds.id = :roundId`;
+const selectRound = prepareQuery<RoundRow>('selectRound', SELECT_ROUND);
+const selectRoundForUpdate = prepareQuery<RoundRow>(
+  'selectRoundForUpdate',
+  `${SELECT_ROUND} for no key update of rounds`,
+);
 
 export function createRoundNotFoundError(): ApiError {
   return new ApiError('notFound', 'We couldn’t find that round.');
 }
 
-async function selectRound(db: Knex, sql: string, roundId: string): Promise<StoredRound | null> {
-  const [row] = await queryRows<RoundRow>(db, sql, { roundId });
+function toStoredRound([row]: RoundRow[]): StoredRound | null {
   if (!row) return null;
   if (row.state === null) throw new ApiError('gone', 'This round was deleted.');
   return {
@@ -42,14 +46,14 @@ async function selectRound(db: Knex, sql: string, roundId: string): Promise<Stor
 
 /** Throws `notFound`, or `gone` for a deleted round. */
 export async function getStoredRound(db: Knex, roundId: string): Promise<StoredRound> {
-  const storedRound = await selectRound(db, SELECT_ROUND, roundId);
+  const storedRound = toStoredRound(await selectRound(db, { roundId }));
   if (!storedRound) throw createRoundNotFoundError();
   return storedRound;
 }
 
 /** Like `getStoredRound`, and holds the row lock until `trx` ends. */
 export async function lockRound(trx: Knex.Transaction, roundId: string): Promise<StoredRound> {
-  const storedRound = await selectRound(trx, `${SELECT_ROUND} for no key update of rounds`, roundId);
+  const storedRound = toStoredRound(await selectRoundForUpdate(trx, { roundId }));
   if (!storedRound) throw createRoundNotFoundError();
   return storedRound;
 }
@@ -57,5 +61,5 @@ export async function lockRound(trx: Knex.Transaction, roundId: string): Promise
 /** Locks `roundId` whether or not its row exists, so that concurrent creates run one after the other. */
 export async function lockRoundForCreation(trx: Knex.Transaction, roundId: string): Promise<StoredRound | null> {
   await acquireAdvisoryLock(trx, roundId);
-  return selectRound(trx, `${SELECT_ROUND} for no key update of rounds`, roundId);
+  return toStoredRound(await selectRoundForUpdate(trx, { roundId }));
 }

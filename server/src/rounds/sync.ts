@@ -13,7 +13,7 @@ import {
   authorizeAddedPlayers,
 } from './access';
 import { consumeBatchLimits } from './batch-limits';
-import { findOutcomes, saveOutcomes } from './op-outcomes';
+import { correctOutcomes, recordOps } from './op-outcomes';
 import { saveRound, type ScoreChange } from './save-round';
 import { createRoundNotFoundError, getStoredRound, lockRound, lockRoundForCreation, type StoredRound } from './storage';
 
@@ -80,7 +80,7 @@ async function applyBatch(
   const previous = hasCreateOp ? await lockRoundForCreation(trx, roundId) : await lockRound(trx, roundId);
   if (previous) await requireRoundEditAccess(trx, previous.round, actor);
 
-  const outcomesByOpId = await findOutcomes(
+  const outcomesByOpId = await recordOps(
     trx,
     roundId,
     request.ops.map((op) => op.id),
@@ -110,7 +110,7 @@ async function applyBatch(
       ? await saveRound(services, trx, previous, round, findScoreChange(round, appliedOps))
       : previous;
   if (!current) throw createRoundNotFoundError();
-  await saveOutcomes(trx, roundId, newOutcomes);
+  await correctOutcomes(trx, roundId, newOutcomes);
   const outcomes = request.ops.flatMap((op) => outcomesByOpId.get(op.id) ?? []);
   return { outcomes, snapshot: toSnapshot(current, actor.type === 'user', now), serverTime: now.getTime() };
 }
