@@ -2,7 +2,7 @@ import { scoreRound, summarizeRound, type Round, type ScoreMessage } from '@golf
 import type { Knex } from 'knex';
 import { prepareQuery } from '../database/query';
 import type { RoundChange, ScoredRound } from '../feature';
-import { deleteFollowCode, saveFollowCode } from '../follow/follow-codes';
+import { deleteFollowCode, isFollowCodeValid, saveFollowCode } from '../follow/follow-codes';
 import { createLinkToken } from '../http/link-token';
 import { NOTIFY_EXPRESSION, publishMessage, reauthorizeSockets, type RealtimeNotification } from '../realtime/publish';
 import type { Services } from '../services';
@@ -65,8 +65,9 @@ export async function saveRound(
   const memberIds = listMemberIds(round);
   const previousMemberIds = previous ? listMemberIds(previous.round) : [];
   const hasLostMember = previousMemberIds.some((userId) => !memberIds.includes(userId));
-  // A removed member must not rejoin through the link that they already hold.
-  const invitationToken = previous && !hasLostMember ? previous.invitationToken : createLinkToken();
+  // A removed member must not rejoin through the link that they already hold, and an expired link must stay expired.
+  const canKeepToken = previous?.followCode && isFollowCodeValid(previous.followCode, now) && !hasLostMember;
+  const invitationToken = canKeepToken ? previous.invitationToken : createLinkToken();
 
   if (hasLostMember) await reauthorizeSockets(trx, getRoundChannel(round.id));
   await (previous ? updateRound : insertRound)(trx, {
