@@ -4,7 +4,14 @@ import { queryRows } from '../database/query';
 
 type EventRow = Omit<GolfEvent, keyof EventSettings> & { settings: EventSettings };
 
-const SELECT_EVENT = `
+/** A started round's plan without its tees, groups and matchups, which make up most of a long season's data. */
+const PLAN_OUTLINE = `
+  case when round_status is null then plan
+  else plan - array['tees', 'groups', 'matchups'] || '{"tees": [], "groups": [], "matchups": []}' end`;
+
+/** `planSql` is the expression for a round's plan. */
+function createEventSql(planSql: string): string {
+  return `
   select id, version, settings, settings_revision as "settingsRevision",
     (select code from follow_codes
      where target_id = events.id and target_type = 'event' and (expires_at is null or expires_at > :now)
@@ -25,7 +32,7 @@ const SELECT_EVENT = `
       from event_teams where event_id = events.id order by sequence
     )) as teams,
     to_json(array(
-      select plan || jsonb_build_object(
+      select ${planSql} || jsonb_build_object(
         'id', plans.id, 'revision', revision, 'date', date, 'isSkipped', is_skipped,
         'roundId', round_id, 'roundStatus', round_status)
       from event_rounds plans
@@ -33,17 +40,27 @@ const SELECT_EVENT = `
       order by date, plan ->> 'firstTeeTime', plans.sequence
     )) as rounds
   from events where id = :eventId`;
+}
 
 export function createEventNotFoundError(): ApiError {
   return new ApiError('notFound', 'We couldn’t find that event. It may have been deleted.');
 }
 
-/** Loads the whole event with one query. `now` decides whether its follow code has expired. */
-export async function findEvent(db: Knex, eventId: string, now: Date): Promise<GolfEvent | null> {
-  const [row] = await queryRows<EventRow>(db, SELECT_EVENT, { eventId, now });
+async function selectEvent(db: Knex, eventId: string, now: Date, planSql: string): Promise<GolfEvent | null> {
+  const [row] = await queryRows<EventRow>(db, createEventSql(planSql), { eventId, now });
   if (!row) return null;
   const { settings, ...event } = row;
   return { ...settings, ...event };
+}
+
+/** Loads the whole event with one query. `now` decides whether its follow code has expired. */
+export function findEvent(db: Knex, eventId: string, now: Date): Promise<GolfEvent | null> {
+  return selectEvent(db, eventId, now, 'plan');
+}
+
+/** Like `findEvent`, with empty `tees`, `groups` and `matchups` in the plans of started rounds. */
+export function findEventOutline(db: Knex, eventId: string, now: Date): Promise<GolfEvent | null> {
+  return selectEvent(db, eventId, now, PLAN_OUTLINE);
 }
 
 /** Like `findEvent`, and throws `notFound`. */

@@ -1,7 +1,7 @@
 import { createStandings, type Standings } from '@golf/core';
 import type { Knex } from 'knex';
 import { queryRows } from '../database/query';
-import { createEventNotFoundError, getEvent } from '../events/storage';
+import { createEventNotFoundError, findEventOutline } from '../events/storage';
 import type { Services } from '../services';
 import { loadRoundResults, type LoadedRound } from './round-results';
 
@@ -22,7 +22,7 @@ interface Rebuild {
 }
 
 /** By event id and fingerprint. One score makes every viewer read at once, and they share one rebuild. */
-const pendingRebuilds = new Map<string, Promise<Standings | null>>();
+const pendingRebuilds = new Map<string, Promise<Rebuild | null>>();
 
 /** Reads one snapshot, so that the fingerprint describes exactly the data that was folded. */
 function computeStandings({ db, clock }: Services, eventId: string): Promise<Rebuild | null> {
@@ -33,8 +33,8 @@ function computeStandings({ db, clock }: Services, eventId: string): Promise<Reb
         `select ${CURRENT_FINGERPRINT} as fingerprint from events where id = :eventId`,
         { eventId },
       );
-      if (!row) return null;
-      const event = await getEvent(trx, eventId, clock.now());
+      const event = await findEventOutline(trx, eventId, clock.now());
+      if (!row || !event) return null;
       const rounds = await loadRoundResults(trx, event);
       const scheduledRounds = rounds.map(({ label, roundId, result }) => ({ label, roundId, ...result }));
       return { fingerprint: row.fingerprint, rounds, standings: createStandings(event, scheduledRounds) };
@@ -68,14 +68,21 @@ async function saveStandings(trx: Knex, eventId: string, { fingerprint, rounds, 
   if (newRows.length > 0) await trx('event_round_results').insert(newRows).onConflict().ignore();
 }
 
-async function rebuildStandings(services: Services, eventId: string): Promise<Standings | null> {
-  const rebuild = await computeStandings(services, eventId);
-  if (!rebuild) return null;
-  await services.db.transaction((trx) => saveStandings(trx, eventId, rebuild));
-  return rebuild.standings;
+/**
+ * Readers do not wait for the save. Until it ends, they get the result from `pendingRebuilds`; if it fails, the next
+ * read rebuilds.
+ */
+function startRebuild(services: Services, eventId: string, key: string): Promise<Rebuild | null> {
+  const pendingRebuild = computeStandings(services, eventId);
+  pendingRebuilds.set(key, pendingRebuild);
+  pendingRebuild
+    .then((rebuild) => rebuild && services.db.transaction((trx) => saveStandings(trx, eventId, rebuild)))
+    .catch((error: unknown) => services.logger.warn({ err: error }, 'Standings were not stored'))
+    .finally(() => pendingRebuilds.delete(key));
+  return pendingRebuild;
 }
 
-/** Returns the stored standings, rebuilding and storing them first when they are stale. Null when the event is gone. */
+/** Returns the stored standings, or rebuilds them when they are stale. Null when the event is gone. */
 export async function findStandings(services: Services, eventId: string): Promise<Standings | null> {
   const [row] = await queryRows<{ fingerprint: string } & (Standings | { leaderboard: null; entries: null })>(
     services.db,
@@ -88,10 +95,8 @@ export async function findStandings(services: Services, eventId: string): Promis
   if (row.leaderboard !== null) return { leaderboard: row.leaderboard, entries: row.entries };
 
   const key = `${eventId}:${row.fingerprint}`;
-  const rebuild =
-    pendingRebuilds.get(key) ?? rebuildStandings(services, eventId).finally(() => pendingRebuilds.delete(key));
-  pendingRebuilds.set(key, rebuild);
-  return rebuild;
+  const rebuild = await (pendingRebuilds.get(key) ?? startRebuild(services, eventId, key));
+  return rebuild?.standings ?? null;
 }
 
 /** Like `findStandings`, and throws `notFound`. */
