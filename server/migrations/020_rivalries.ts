@@ -11,8 +11,12 @@ export async function up(db: Knex): Promise<void> {
       round_sequence bigint not null,
       course_name text not null,
       entry json not null,
+      -- The entry's team and rank in each of the round's matches, null where it has none, for counting wins in SQL.
+      teams smallint[] not null,
+      ranks smallint[] not null,
       primary key (person_id, round_id)
     );
+    create index on rivalry_entries (round_id);
   `);
 }
 

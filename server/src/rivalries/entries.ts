@@ -1,9 +1,20 @@
 import { createRoundEntries, type SharedRound } from '@golf/core';
 import type { Knex } from 'knex';
-import { queryRows } from '../database/query';
+import { prepareQuery, queryRows } from '../database/query';
 import type { RoundChange, ScoredRound } from '../feature';
 
 export type PersonPair = [ownId: string, otherId: string];
+
+const upsertEntries = prepareQuery(
+  'upsertRivalryEntries',
+  `insert into rivalry_entries (person_id, round_id, round_date, round_sequence, course_name, entry, teams, ranks)
+   select person_id, rounds.id, round_date, rounds.sequence, course_name, entry, teams, ranks
+   from rounds, json_populate_recordset(null::rivalry_entries, :rows)
+   where rounds.id = :roundId
+   on conflict (person_id, round_id) do update
+   set round_date = excluded.round_date, course_name = excluded.course_name, entry = excluded.entry,
+     teams = excluded.teams, ranks = excluded.ranks`,
+);
 
 /** Returns each person's row as JSON, by person id. */
 function serializeRows(scoredRound: ScoredRound | null): Map<string, string> {
@@ -11,7 +22,17 @@ function serializeRows(scoredRound: ScoredRound | null): Map<string, string> {
   if (!scoredRound) return rows;
   const { round, result } = scoredRound;
   for (const [personId, entry] of createRoundEntries(round, result)) {
-    const row = { person_id: personId, round_date: round.date, course_name: round.courseName, entry };
+    const matchEntries = round.matches.map((_match, matchIndex) =>
+      entry.matches.find(({ index }) => index === matchIndex),
+    );
+    const row = {
+      person_id: personId,
+      round_date: round.date,
+      course_name: round.courseName,
+      entry,
+      teams: matchEntries.map((matchEntry) => matchEntry?.team ?? null),
+      ranks: matchEntries.map((matchEntry) => matchEntry?.rank ?? null),
+    };
     rows.set(personId, JSON.stringify(row));
   }
   return rows;
@@ -32,15 +53,7 @@ export async function saveRivalryEntries(
 
   const changedRows = [...rows].filter(([personId, row]) => previousRows.get(personId) !== row).map(([, row]) => row);
   if (changedRows.length === 0) return;
-  await trx.raw(
-    `insert into rivalry_entries (person_id, round_id, round_date, round_sequence, course_name, entry)
-     select person_id, rounds.id, round_date, rounds.sequence, course_name, entry
-     from rounds, json_populate_recordset(null::rivalry_entries, :rows)
-     where rounds.id = :roundId
-     on conflict (person_id, round_id) do update
-     set round_date = excluded.round_date, course_name = excluded.course_name, entry = excluded.entry`,
-    { roundId, rows: `[${changedRows.join()}]` },
-  );
+  await upsertEntries(trx, { roundId, rows: `[${changedRows.join()}]` });
 }
 
 /** Lists, for each of `pairs`, the rounds in which both people have an entry, oldest first. */

@@ -110,5 +110,6 @@ export const ACCOUNT_ROWS = [
       body: { id: randomUUID(), reason: 'spam', details: 'Adverts' },
     }),
   },
+  { route: 'GET /api/rivalries', allowed: ACCOUNTS },
   { route: 'GET /api/rivalries/:id', allowed: ACCOUNTS, createInput: ({ player }) => ({ params: [player.id] }) },
 ];
