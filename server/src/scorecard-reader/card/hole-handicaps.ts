@@ -2,9 +2,9 @@ import { getItem, type ReadCell, sumNumbers } from '@golf/core';
 import { type Cell, getCellProbability } from '../cells/cell';
 import { HOLES_PER_NINE } from '../grid/hole-axis';
 import { countItems, normalizeWeights } from '../statistics';
-import { type CardRow, getHoleCells } from './card-rows';
+import { type CardRow, getHoleCells } from './card-row';
 import { findLegibleValue, HOLE_HANDICAPS, spellHoleHandicap } from './spellings';
-import { BLANK_CELL } from './sums';
+import { BLANK_CELL, UNREADABLE_CELL } from './sums';
 
 const MISREAD_LIKELIHOOD = 0.001;
 const SINKHORN_ITERATION_COUNT = 100;
@@ -35,7 +35,7 @@ function decodePermutation(cells: (Cell | null)[]): ReadCell[] {
     .filter(({ probability }) => probability >= MIN_ASSIGNED_PROBABILITY)
     .sort((first, second) => second.probability - first.probability);
 
-  const decoded: ReadCell[] = cells.map((cell) => (cell ? { value: null, isDoubtful: true } : BLANK_CELL));
+  const decoded: ReadCell[] = cells.map((cell) => (cell ? UNREADABLE_CELL : BLANK_CELL));
   for (const { holeIndex, value } of candidates) {
     if (getItem(decoded, holeIndex).value !== null || decoded.some((cell) => cell.value === value)) continue;
     decoded[holeIndex] = {

@@ -1,7 +1,7 @@
 import { createRange, type ReadCell } from '@golf/core';
 import { getCellProbability } from '../cells/cell';
 import { normalizeWeights } from '../statistics';
-import { type CardRow, getHoleCells } from './card-rows';
+import { type CardRow, getHoleCells } from './card-row';
 import { PARS, spellPar, spellParSum } from './spellings';
 import { applySums, BLANK_CELL, pickLikeliestValue } from './sums';
 

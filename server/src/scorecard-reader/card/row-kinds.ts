@@ -1,26 +1,27 @@
-import { createRange, MAX_GROSS_SCORE } from '@golf/core';
+import { hasDuplicates } from '@golf/core';
 import type { Cell } from '../cells/cell';
+import { getSimilarity } from '../cells/similarity';
 import { HOLES_PER_NINE } from '../grid/hole-axis';
-import { countItems, findBest, fitLine, getMean, getMedian } from '../statistics';
-import type { CardRow } from './card-rows';
-import type { NineRow } from './nine';
-import { findLegibleValue, HOLE_HANDICAPS, PARS, spellHoleHandicap, spellPar, spellToPar } from './spellings';
+import { getMiddle } from '../grid/interval';
+import { countItems, getMean, getMedian } from '../statistics';
+import { type CardRow, getFilledNines, getHoleCells, hasFilledCell, type NineRow } from './card-row';
+import { findLegibleValue, HOLE_HANDICAPS, isLegibleScore, PARS, spellHoleHandicap, spellPar } from './spellings';
 
+const HOLE_LABEL = /^holes?\W*(?:no\W*|number)?$/i;
 /** The recognizer drops spaces, so "Men's Par" can arrive as one word, but "Parker" is a player. */
 const PAR_LABEL = /par(?![a-z])|par(?:men|lad|wom)/i;
 const HANDICAP_LABEL = /hand[i1l]?c|h[' ]?cap|hn?d?[ce]p|index|stroke|\bs\.? ?[i1l]\b/i;
-export const WOMEN_LABEL = /wom[ae]n|lad[iy]|damen|forward|\b[wl]\b/i;
+const WOMEN_LABEL = /wom[ae]n|lad[iy]|damen|forward|\b[wl]\b.*[a-z]{3}|[a-z]{3}.*\b[wl]\b/i;
 const OTHER_LABEL =
-  /putt|fairway|\b[fg]ir\b|\bnett?\b|points|\bpts\b|match|\+\/-|skins|best ?ball|pace|time|\bpin\b|penalt/i;
+  /putt|fairway|\b[fg]ir\b|\bnett?\b|points|\bpts\b|match|\+\/-|skins|best ?ball|pace|\btime|\bpin\b|penalt/i;
 
-/** Printed digits vary less than this in size and position, as a fraction of their height. */
-const MAX_PRINT_IRREGULARITY = 0.028;
-const MIN_MEASURED_CELL_COUNT = 5;
+/** Repeats of a printed digit are more alike than `certain`, and of a handwritten one rarely more than `possible`. */
+const PRINT_UNIFORMITY = { certain: 0.95, possible: 0.91 };
+const MAX_MEAN_PAR = 4.4;
 /** The fraction of a row's cells that must be legal for its kind, with and without a label that names the kind. */
-const MIN_LEGAL_FRACTION = { labelled: 0.4, unlabelled: 0.75 };
+const MIN_LEGAL_FRACTION = { labelled: 0.4, unlabelled: 0.75, oneToNine: 0.88 };
+const MIN_HOLE_NUMBER_FRACTION = 0.6;
 const MIN_LEGIBLE_SCORE_COUNT = 2;
-const MIN_LEGIBLE_SCORE_FRACTION = 0.35;
-const WRITTEN_VALUES = createRange(-2, MAX_GROSS_SCORE);
 
 export interface ClassifiedRows {
   parRow: CardRow | undefined;
@@ -29,93 +30,109 @@ export interface ClassifiedRows {
   writtenRows: CardRow[];
 }
 
-function getNineRows({ nines }: CardRow): NineRow[] {
-  return nines.filter((nine) => nine !== undefined).filter(({ cells }) => cells.some((cell) => cell !== null));
-}
-
-export function getFilledCells(row: CardRow): Cell[] {
-  return getNineRows(row)
-    .flatMap(({ cells }) => cells)
-    .filter((cell) => cell !== null);
-}
-
-/** Returns how far the top and bottom of each glyph are from straight lines, in glyph heights. */
-function measureDeviations({ cells }: NineRow): number[] {
-  const boxes = cells.flatMap((cell, index) => (cell ? { ...cell.glyph.box, index } : []));
-  if (boxes.length < MIN_MEASURED_CELL_COUNT) return [];
-  const usualHeight = getMedian(boxes.map(({ height }) => height));
-  return [-0.5, 0.5].flatMap((side) => {
-    const edges = boxes.map(({ index, center, height }) => [index, (center.y + side * height) / usualHeight] as const);
-    const median = getMedian(edges.map(([, y]) => y));
-    const inliers = edges
-      .toSorted((first, second) => Math.abs(first[1] - median) - Math.abs(second[1] - median))
-      .slice(0, -2);
-    const getExpectedY = fitLine(inliers);
-    return inliers.map(([index, y]) => Math.abs(y - getExpectedY(index)));
-  });
-}
-
-export function getIrregularity(row: CardRow): number {
-  const deviations = getNineRows(row).flatMap(measureDeviations);
-  return deviations.length === 0 ? Infinity : getMean(deviations);
-}
-
-function isPrinted(row: CardRow): boolean {
-  return getIrregularity(row) <= MAX_PRINT_IRREGULARITY;
-}
-
 function getLegalFraction(row: CardRow, countLegalCells: (cells: (Cell | null)[]) => number): number {
-  return getMean(getNineRows(row).map(({ cells }) => countLegalCells(cells))) / HOLES_PER_NINE;
+  return getMean(getFilledNines(row).map(({ cells }) => countLegalCells(cells))) / HOLES_PER_NINE;
 }
 
 function findHoleHandicaps(cells: (Cell | null)[]): (number | undefined)[] {
   return cells.map((cell) => findLegibleValue(cell, HOLE_HANDICAPS, spellHoleHandicap));
 }
 
+/** Returns how alike the repeats of a digit in `row` are. Ones are left out, being alike in any hand. */
+export function getUniformity(row: CardRow): number {
+  const cells = getHoleCells(row);
+  const values = findHoleHandicaps(cells);
+  const similarities = cells.flatMap((cell, index) => {
+    const value = values[index];
+    const repeat = value !== undefined && value > 1 ? cells[values.indexOf(value, index + 1)] : undefined;
+    return cell && repeat ? getSimilarity(cell.glyph, repeat.glyph) : [];
+  });
+  return getMedian(similarities);
+}
+
 function isHoleRow(row: CardRow): boolean {
   const isHoleNumber = (value: number | undefined, index: number): boolean =>
     value !== undefined && (value - 1) % HOLES_PER_NINE === index;
-  return getLegalFraction(row, (cells) => countItems(findHoleHandicaps(cells), isHoleNumber)) > 0.6;
+  const fraction = getLegalFraction(row, (cells) => countItems(findHoleHandicaps(cells), isHoleNumber));
+  return HOLE_LABEL.test(row.label) || fraction > MIN_HOLE_NUMBER_FRACTION;
 }
 
-function isPrintedKind(row: CardRow, label: RegExp, countLegalCells: (cells: (Cell | null)[]) => number): boolean {
-  const legalFraction = getLegalFraction(row, countLegalCells);
-  if (label.test(row.label)) return legalFraction >= MIN_LEGAL_FRACTION.labelled;
-  return legalFraction >= MIN_LEGAL_FRACTION.unlabelled && isPrinted(row);
+function findPars(cells: (Cell | null)[]): (number | undefined)[] {
+  return cells.map((cell) => findLegibleValue(cell, PARS, spellPar));
 }
 
-function isParRow(row: CardRow): boolean {
-  return isPrintedKind(row, PAR_LABEL, (cells) =>
-    countItems(cells, (cell) => findLegibleValue(cell, PARS, spellPar) !== undefined),
+function getParFraction(row: CardRow): number {
+  return getLegalFraction(row, (cells) => countItems(findPars(cells), (par) => par !== undefined));
+}
+
+/** A neat player's row can hold only threes to fives too, but seldom adds up to par. */
+function looksLikePars(row: CardRow): boolean {
+  const pars = findPars(getHoleCells(row)).filter((par) => par !== undefined);
+  return (
+    getParFraction(row) >= MIN_LEGAL_FRACTION.unlabelled &&
+    getMean(pars) <= MAX_MEAN_PAR &&
+    getUniformity(row) >= PRINT_UNIFORMITY.possible
+  );
+}
+
+function findParRows(rows: CardRow[]): CardRow[] {
+  const labelledRows = rows.filter(
+    (row) => PAR_LABEL.test(row.label) && getParFraction(row) >= MIN_LEGAL_FRACTION.labelled,
+  );
+  const otherRows = rows.filter((row) => !labelledRows.includes(row) && looksLikePars(row));
+  const printedRows = otherRows.filter((row) => getUniformity(row) >= PRINT_UNIFORMITY.certain);
+  return labelledRows.length > 0 ? [...labelledRows, ...printedRows] : [...new Set([...printedRows, ...otherRows])];
+}
+
+function hasRepeatedValues(row: CardRow): boolean {
+  return getFilledNines(row).every(({ cells }) =>
+    hasDuplicates(findHoleHandicaps(cells).filter((value) => value !== undefined)),
   );
 }
 
 function isHandicapRow(row: CardRow): boolean {
-  return isPrintedKind(
+  const distinctFraction = getLegalFraction(
     row,
-    HANDICAP_LABEL,
     (cells) => new Set(findHoleHandicaps(cells).filter((value) => value !== undefined)).size,
+  );
+  if (HANDICAP_LABEL.test(row.label)) return distinctFraction >= MIN_LEGAL_FRACTION.labelled;
+  const values = findHoleHandicaps(getHoleCells(row)).filter((value) => value !== undefined);
+  const isAscending = values.every((value, index) => value >= (values[index - 1] ?? 0));
+  const isTooHighForScores = countItems(values, (value) => value > HOLES_PER_NINE + 1) >= values.length / 3;
+  const minFraction = isTooHighForScores ? MIN_LEGAL_FRACTION.unlabelled : MIN_LEGAL_FRACTION.oneToNine;
+  return distinctFraction >= minFraction && !isAscending;
+}
+
+/** A wild round can have eight different scores in nine holes, so a repeated value needs a label or no rival. */
+function findHandicapRows(rows: CardRow[]): CardRow[] {
+  const candidates = rows.filter(isHandicapRow);
+  return candidates.filter(
+    (row) => !hasRepeatedValues(row) || HANDICAP_LABEL.test(row.label) || candidates.length === 1,
   );
 }
 
+/** Printed scores, as on a card from an app, count only beside a name. */
 function isWrittenRow(row: CardRow): boolean {
-  const cells = getFilledCells(row);
-  const legibleCount = countItems(cells, (cell) => findLegibleValue(cell, WRITTEN_VALUES, spellToPar) !== undefined);
-  return (
-    !OTHER_LABEL.test(row.label) &&
-    legibleCount >= Math.max(MIN_LEGIBLE_SCORE_COUNT, MIN_LEGIBLE_SCORE_FRACTION * cells.length)
-  );
+  if (!getFilledNines(row).some(({ grid, interval }) => grid.isRuled(getMiddle(interval)))) return false;
+  if (OTHER_LABEL.test(row.label) || PAR_LABEL.test(row.label) || row.nines.some((nine) => nine?.isDense)) return false;
+  if (getUniformity(row) >= PRINT_UNIFORMITY.certain && !/[a-z]/i.test(row.label)) return false;
+  return countItems(getHoleCells(row), isLegibleScore) >= MIN_LEGIBLE_SCORE_COUNT;
 }
 
 /** Without a label to tell them apart, the men's row is the first. */
 function findMensRow(rows: CardRow[]): CardRow | undefined {
-  return findBest(rows, (row) => (WOMEN_LABEL.test(row.label) ? 0 : 1));
+  const ranked = rows.toSorted(
+    (first, second) => Number(WOMEN_LABEL.test(first.label)) - Number(WOMEN_LABEL.test(second.label)),
+  );
+  const findNine = (nineIndex: number): NineRow | undefined =>
+    ranked.map(({ nines }) => nines[nineIndex]).find((nine) => nine && hasFilledCell(nine));
+  return ranked[0] && { label: ranked[0].label, nines: [findNine(0), findNine(1)] };
 }
 
 export function classifyRows(allRows: CardRow[]): ClassifiedRows {
   const rows = allRows.filter((row) => !isHoleRow(row));
-  const parRows = rows.filter(isParRow);
-  const handicapRows = rows.filter((row) => !parRows.includes(row) && isHandicapRow(row));
+  const parRows = findParRows(rows);
+  const handicapRows = findHandicapRows(rows.filter((row) => !parRows.includes(row)));
   return {
     parRow: findMensRow(parRows),
     handicapRow: findMensRow(handicapRows),

@@ -1,4 +1,4 @@
-import { createRange } from '@golf/core';
+import { createRange, MAX_GROSS_SCORE } from '@golf/core';
 import { type Cell, getCellProbability } from '../cells/cell';
 
 export const PARS = createRange(3, 6);
@@ -23,12 +23,35 @@ export const spellHoleHandicap: Speller = (value) => [
   ...HOLE_HANDICAPS.map((other) => `${value}/${other}`),
 ];
 
+/** Some players add the number of putts, small or after a slash. */
+export const spellGrossScore: Speller = (score) => [
+  `${score}`,
+  ...createRange(1, Math.min(3, score - 2)).flatMap((putts) => [
+    `${score}${putts}`,
+    `${score}/${putts}`,
+    `${score}-${putts}`,
+  ]),
+];
+
 export const spellToPar: Speller = (difference) => {
   if (difference === 0) return ['0', 'E'];
-  return difference > 0 ? [`${difference}`, `+${difference}`] : [`${difference}`];
+  const texts = difference > 0 ? [`${difference}`, `+${difference}`] : [`${difference}`];
+  // A slanted 1 reads as a slash.
+  return Math.abs(difference) === 1 ? texts.flatMap((text) => [text, text.replace('1', '/')]) : texts;
 };
+
+/** As a number, the "AS" of a level match reads as 45. */
+export const spellLead: Speller = (lead) => [...spellToPar(lead), lead === 0 ? '45' : `${Math.abs(lead)}+`];
 
 /** Returns the one of `values` that `cell` plainly shows. */
 export function findLegibleValue(cell: Cell | null, values: number[], spell: Speller): number | undefined {
   return values.find((value) => getCellProbability(cell, spell(value)) > LEGIBLE_PROBABILITY);
+}
+
+const SCORE_TEXTS = [
+  ...new Set(createRange(-2, MAX_GROSS_SCORE).flatMap((value) => [...spellToPar(value), ...spellGrossScore(value)])),
+];
+
+export function isLegibleScore(cell: Cell | null): boolean {
+  return getCellProbability(cell, SCORE_TEXTS) > LEGIBLE_PROBABILITY;
 }

@@ -2,7 +2,7 @@ import { createRange, getItem, type ReadCell, sumNumbers } from '@golf/core';
 import { type Cell, getCellProbability } from '../cells/cell';
 import { HOLES_PER_NINE } from '../grid/hole-axis';
 import { normalizeWeights } from '../statistics';
-import type { CardRow } from './card-rows';
+import type { CardRow } from './card-row';
 import type { Speller } from './spellings';
 
 /** The likelihood of a sum that differs from the written one: players add up wrongly, and sums are misread. */
@@ -12,6 +12,7 @@ const WRONG_SUM_LIKELIHOOD = 0.03;
 export type Distribution = number[];
 
 export const BLANK_CELL: ReadCell = { value: null, isDoubtful: false };
+export const UNREADABLE_CELL: ReadCell = { value: null, isDoubtful: true };
 
 export function pickLikeliestValue(distribution: Distribution, minCertainProbability: number): ReadCell {
   const probability = Math.max(...distribution);

@@ -1,12 +1,12 @@
 import { sumNumbers } from '@golf/core';
 import type { Mapping } from '../imaging/geometry';
-import { invertPlane, Plane } from '../imaging/plane';
+import { dilatePlane, invertPlane, Plane } from '../imaging/plane';
 import { createGreyRaster, getBrightness, resampleRaster } from '../imaging/raster';
 import { type Frame, FRAME_WIDTH, LINE_HEIGHT, recognizeLine } from '../ocr/recognition';
 import type { Glyph } from './glyph';
 
 const MIN_FRAMES_PER_GLYPH = 3;
-const GLYPH_GAP = 10;
+const GLYPH_GAP = 3;
 const PAPER_BRIGHTNESS = 0.9;
 
 /** How glyphs are set in a line. The model's errors differ between styles, so several styles vote. */
@@ -16,9 +16,27 @@ export interface LineStyle {
   widthScale: number;
   slant: number;
   contrast: number;
+  /** Thinner strokes are thickened to this fraction of the glyph's height; the model overlooks hairlines. */
+  strokeWidth: number;
 }
 
-function drawTile({ ink, box }: Glyph, { size, widthScale, slant }: LineStyle): Plane {
+/** A stroke's width is twice its area over its perimeter. */
+function measureStrokeWidth(ink: Plane): number {
+  const edges = ink.mapValues((value, x, y) =>
+    Math.sqrt((ink.getValue(x + 1, y) - value) ** 2 + (ink.getValue(x, y + 1) - value) ** 2),
+  );
+  return (2 * ink.getSum()) / edges.getSum();
+}
+
+function thickenStrokes(ink: Plane, radius: number): Plane {
+  if (radius <= 0) return ink;
+  const dilated = dilatePlane(ink, 1);
+  if (radius >= 1) return thickenStrokes(dilated, radius - 1);
+  return dilated.mapValues((value, x, y) => radius * value + (1 - radius) * ink.getValue(x, y));
+}
+
+function drawTile({ ink, box }: Glyph, { size, widthScale, slant, strokeWidth }: LineStyle): Plane {
+  const thickInk = thickenStrokes(ink, (strokeWidth * box.height - measureStrokeWidth(ink)) / 2);
   const scale = (LINE_HEIGHT * size) / box.height;
   const frameCount = Math.ceil((box.width * scale * widthScale + GLYPH_GAP) / FRAME_WIDTH);
   const width = Math.max(MIN_FRAMES_PER_GLYPH, frameCount) * FRAME_WIDTH;
@@ -26,7 +44,9 @@ function drawTile({ ink, box }: Glyph, { size, widthScale, slant }: LineStyle): 
     x: box.center.x + 0.5 + ((x - 0.5) * width + slant * (y - 0.5) * LINE_HEIGHT) / (scale * widthScale),
     y: box.center.y + 0.5 + ((y - 0.5) * LINE_HEIGHT) / scale,
   });
-  return invertPlane(getBrightness(resampleRaster(createGreyRaster(invertPlane(ink)), region, width, LINE_HEIGHT)));
+  return invertPlane(
+    getBrightness(resampleRaster(createGreyRaster(invertPlane(thickInk)), region, width, LINE_HEIGHT)),
+  );
 }
 
 /**

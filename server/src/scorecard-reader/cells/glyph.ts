@@ -80,21 +80,25 @@ export function createGlyph(ink: Plane, pixels: Point[]): Glyph {
   };
 }
 
-/** Returns null for a blank cell. */
-export function findGlyph(cellInk: CellInk): Glyph | null {
+export function findStrokes(cellInk: CellInk): Stroke[] {
   const { ink, cell } = cellInk;
   const innerInk = ink.mapValues((value, x, y) => (isInside(cell, { x, y }, -EDGE_INSET) ? value : 0));
   const peakInk = getQuantile(innerInk.values, 1 - (CELL_HEIGHT ** 2 * (1 - PEAK_QUANTILE)) / innerInk.values.length);
-  if (peakInk < MIN_PEAK_INK) return null;
+  if (peakInk < MIN_PEAK_INK) return [];
 
-  const strokes = findComponents(ink, Math.max(MIN_INK, STROKE_THRESHOLD * peakInk))
+  return findComponents(ink, Math.max(MIN_INK, STROKE_THRESHOLD * peakInk))
     .map((pixels) => clipToCell(cellInk, pixels))
     .filter((pixels) => pixels.length >= MIN_STROKE_PIXEL_COUNT)
     .map((pixels) => ({ pixels, box: getBoundingBox(pixels) }));
+}
+
+/** Returns null for a blank cell. */
+export function findGlyph(cellInk: CellInk): Glyph | null {
+  const strokes = findStrokes(cellInk);
   const main = findBest(strokes, ({ pixels, box }) => pixels.length * box.height);
   if (!main) return null;
   const glyph = createGlyph(
-    ink,
+    cellInk.ink,
     strokes.filter((stroke) => isPartOfNumber(stroke, main.box)).flatMap(({ pixels }) => pixels),
   );
   return glyph.box.height >= MIN_GLYPH_HEIGHT ? glyph : null;

@@ -24,6 +24,8 @@ const SNAP_RADIUS = 0.2;
 const SUM_COLUMN_WIDTH = { minimum: 0.75, usual: 1.3, maximum: 2.9 };
 /** The strength of a boundary, relative to the median of the holes' boundaries. */
 const MIN_RELATIVE_STRENGTH = 0.7;
+/** The strength of a ruled band's lines, relative to the strongest band. */
+const MIN_RULED_STRENGTH = 0.45;
 
 function getDistanceWeight(offset: number): number {
   return 1 / (1 + (offset / HALF_WEIGHT_DISTANCE) ** 2);
@@ -67,8 +69,14 @@ function findBoundaries(profile: LineProfile): number[] {
   return [...boundaries, sumEnd, findSumEnd(sumEnd)];
 }
 
-/** Returns `frame` corrected so that the vertical ruled lines within the y interval `extent` lie at integer x. */
-export function alignColumns(image: Raster, frame: Mapping, extent: Interval): Mapping {
+export interface ColumnAlignment {
+  mapping: Mapping;
+  /** False where the columns have no ruled lines: outside the table, and in some printed rows. */
+  isRuled: (y: number) => boolean;
+}
+
+/** Corrects `frame` so that the vertical ruled lines within the y interval `extent` lie at integer x. */
+export function alignColumns(image: Raster, frame: Mapping, extent: Interval): ColumnAlignment {
   const profiles = measureLineProfiles(image, (y, x) => frame(x, y), extent, COLUMN_POSITIONS);
   const startIndex = -extent.start;
   const { start, direction } = fitStraightLines(profiles, startIndex);
@@ -76,15 +84,17 @@ export function alignColumns(image: Raster, frame: Mapping, extent: Interval): M
 
   const bands = profiles.map((profile, index) => {
     const alignedProfile: LineProfile = (position) => profile(tracks(position, index));
-    return {
-      alignedProfile,
-      weight: getDistanceWeight(index - startIndex) * scoreWarp(COLUMN_LINES, NO_WARP, alignedProfile) ** 2,
-    };
+    const strength = scoreWarp(COLUMN_LINES, NO_WARP, alignedProfile);
+    return { alignedProfile, strength, weight: getDistanceWeight(index - startIndex) * strength ** 2 };
   });
   const boundaries = findBoundaries((position) =>
     sumNumbers(bands.map(({ alignedProfile, weight }) => weight * alignedProfile(position))),
   );
   // Columns outside the known boundaries have unit width.
   const paddedBoundaries = [Math.min(...boundaries) - 1, ...boundaries, Math.max(...boundaries) + 1];
-  return (x, y) => frame(tracks(interpolateValues(paddedBoundaries, x + 1), y + startIndex - 0.5), y);
+  const minRuledStrength = MIN_RULED_STRENGTH * Math.max(...bands.map(({ strength }) => strength));
+  return {
+    mapping: (x, y) => frame(tracks(interpolateValues(paddedBoundaries, x + 1), y + startIndex - 0.5), y),
+    isRuled: (y) => (bands[Math.floor(y + startIndex)]?.strength ?? 0) >= minRuledStrength,
+  };
 }

@@ -1,17 +1,17 @@
 import { getItem } from '@golf/core';
 import { createBoxMapping, invertMapping, type Point } from '../imaging/geometry';
-import type { TextLine } from '../ocr/page';
+import type { TextLine } from '../ocr/text-line';
 import { getMedian } from '../statistics';
-import { HOLES_PER_NINE } from './hole-axis';
-import { containsPosition, createIntervals, getLength, type Interval } from './interval';
+import { HOLE_COLUMNS } from './hole-axis';
+import { containsPosition, createIntervals, getLength, getMiddle, type Interval } from './interval';
 import type { NineGrid } from './nine-grid';
 
-export const HOLE_COLUMNS: Interval = { start: 0, end: HOLES_PER_NINE };
 /** Digits closer than this in y, in grid units, are on one line of print. */
 const MAX_BASELINE_GAP = 0.2;
 const MIN_PRINTED_COLUMN_COUNT = 6;
 /** A row this many times the median height is open paper around a line of print. */
-const MAX_RELATIVE_ROW_HEIGHT = 2.5;
+const MAX_RELATIVE_ROW_HEIGHT = { ruled: 2.2, unruled: 1.3 };
+const MAX_OUTER_ROW_COUNT = 8;
 
 /** A character of the page at its position in grid coordinates. */
 export interface GridCharacter extends Point {
@@ -58,15 +58,22 @@ function findPrintedLines(characters: GridCharacter[], row: Interval): number[] 
 }
 
 /** Returns the rows of `grid`, split where lines of print have no ruled line between them. */
-export function splitUnruledRows({ rows, isVertical }: NineGrid, characters: GridCharacter[]): Interval[] {
+export function splitUnruledRows({ rows, isVertical, isRuled }: NineGrid, characters: GridCharacter[]): Interval[] {
   if (isVertical) return rows;
   const usualHeight = getMedian(rows.map(getLength));
-  return rows.flatMap((row) => {
+  // The first and last rows of print need not have a line on their outer side.
+  const boundaries = [...rows.map(({ start }) => start), ...rows.slice(-1).map(({ end }) => end)];
+  const outerHeight = MAX_OUTER_ROW_COUNT * usualHeight;
+  return createIntervals([
+    Math.min(0, ...boundaries) - outerHeight,
+    ...boundaries,
+    Math.max(0, ...boundaries) + outerHeight,
+  ]).flatMap((row) => {
     const centers = findPrintedLines(characters, row);
     if (centers.length === 0) return row;
-    const middles = createIntervals(centers).map(({ start, end }) => (start + end) / 2);
+    const middles = createIntervals(centers).map(getMiddle);
     return createIntervals([row.start, ...middles, row.end]).map((part, index) =>
-      getLength(part) > MAX_RELATIVE_ROW_HEIGHT * usualHeight
+      getLength(part) > MAX_RELATIVE_ROW_HEIGHT[isRuled(getMiddle(part)) ? 'ruled' : 'unruled'] * usualHeight
         ? { start: getItem(centers, index) - usualHeight / 2, end: getItem(centers, index) + usualHeight / 2 }
         : part,
     );

@@ -1,10 +1,12 @@
 import { createRange } from '@golf/core';
 import { getDistance, getRelativePoint, type Point } from '../imaging/geometry';
-import { getSpan, type TextLine } from '../ocr/page';
+import { getSpan, type TextLine } from '../ocr/text-line';
 import { findBest, fitLine, getMedian } from '../statistics';
+import type { Interval } from './interval';
 
 export const HOLES_PER_NINE = 9;
 export const HOLE_INDEXES = createRange(0, HOLES_PER_NINE - 1);
+export const HOLE_COLUMNS: Interval = { start: 0, end: HOLES_PER_NINE };
 
 const MIN_MARK_COUNT = 3;
 const MAX_AXES_PER_NINE = 4;
@@ -70,7 +72,7 @@ function findAlignedMarks(marks: Mark[], first: Mark, last: Mark): Mark[] {
   return aligned.filter((mark, index) => mark.holeIndex !== aligned[index - 1]?.holeIndex);
 }
 
-function fitAxis(marks: Mark[]): HoleAxis {
+export function fitAxis(marks: Mark[]): HoleAxis {
   const getX = fitLine(marks.map(({ holeIndex, center }) => [holeIndex, center.x]));
   const getY = fitLine(marks.map(({ holeIndex, center }) => [holeIndex, center.y]));
   return {

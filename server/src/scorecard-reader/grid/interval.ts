@@ -9,6 +9,10 @@ export function getLength({ start, end }: Interval): number {
   return end - start;
 }
 
+export function getMiddle({ start, end }: Interval): number {
+  return (start + end) / 2;
+}
+
 export function containsPosition({ start, end }: Interval, position: number): boolean {
   return position >= start && position < end;
 }

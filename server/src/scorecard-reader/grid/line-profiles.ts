@@ -1,6 +1,6 @@
 import { createRange } from '@golf/core';
 import type { Mapping } from '../imaging/geometry';
-import { blurPlane, Plane } from '../imaging/plane';
+import { blurColumns, Plane } from '../imaging/plane';
 import { CHANNEL_COUNT, type Raster, resampleRaster } from '../imaging/raster';
 import { createOffsets } from '../statistics';
 import type { Interval } from './interval';
@@ -14,7 +14,12 @@ const DERIVATIVE_RADIUS = 2;
 const NOISE_ENERGY = 60;
 /** Text curves in both directions and a line in only one; this weighs the other direction against it. */
 const CROSS_ENERGY_WEIGHT = 5;
-const SLOPES = createOffsets(0.3, 0.06);
+/** For each slope that a line can have, its y offset at each segment of a band. */
+const RISES_BY_SLOPE = createOffsets(0.3, 0.07).map((slope) =>
+  Int32Array.from({ length: SEGMENTS_PER_BAND }, (_, segment) =>
+    Math.round(slope * (segment + 0.5 - SEGMENTS_PER_BAND / 2) * SEGMENT_WIDTH),
+  ),
+);
 
 /** The strength, from 0 to 1, of a line at a position in grid units. */
 export type LineProfile = (position: number) => number;
@@ -31,27 +36,32 @@ function measureSegments({ width, height, data }: Raster): Plane {
   const xStep = DERIVATIVE_RADIUS * CHANNEL_COUNT;
   const yStep = xStep * width;
   const sampleCount = SEGMENT_WIDTH * CHANNEL_COUNT;
-  for (let index = yStep; index < data.length - yStep; index++) {
-    const doubled = 2 * (data[index] ?? 0);
-    const yCurvature = (data[index - yStep] ?? 0) + (data[index + yStep] ?? 0) - doubled;
-    const xCurvature = (data[index - xStep] ?? 0) + (data[index + xStep] ?? 0) - doubled;
-    const segment = Math.floor(index / sampleCount);
-    lineEnergy.values[segment] = (lineEnergy.values[segment] ?? 0) + (yCurvature * yCurvature) / sampleCount;
-    crossEnergy.values[segment] = (crossEnergy.values[segment] ?? 0) + (xCurvature * xCurvature) / sampleCount;
+  const marginSegmentCount = yStep / sampleCount;
+  for (let segment = marginSegmentCount; segment < lineEnergy.values.length - marginSegmentCount; segment++) {
+    let ySum = 0;
+    let xSum = 0;
+    for (let index = segment * sampleCount; index < (segment + 1) * sampleCount; index++) {
+      const doubled = 2 * (data[index] ?? 0);
+      const yCurvature = (data[index - yStep] ?? 0) + (data[index + yStep] ?? 0) - doubled;
+      const xCurvature = (data[index - xStep] ?? 0) + (data[index + xStep] ?? 0) - doubled;
+      ySum += yCurvature * yCurvature;
+      xSum += xCurvature * xCurvature;
+    }
+    lineEnergy.values[segment] = ySum / sampleCount;
+    crossEnergy.values[segment] = xSum / sampleCount;
   }
-  const blurredCrossEnergy = blurPlane(crossEnergy, 0, 1);
-  return blurPlane(lineEnergy, 0, 1).mapValues(
+  const blurredCrossEnergy = blurColumns(crossEnergy, 1);
+  return blurColumns(lineEnergy, 1).mapValues(
     (energy, x, y) => energy / (energy + CROSS_ENERGY_WEIGHT * blurredCrossEnergy.getValue(x, y) + NOISE_ENERGY),
   );
 }
 
 function measureBand(segments: Plane, bandIndex: number, y: number): number {
   let maximum = 0;
-  for (const slope of SLOPES) {
+  for (const rises of RISES_BY_SLOPE) {
     let sum = 0;
     for (let segment = 0; segment < SEGMENTS_PER_BAND; segment++) {
-      const rise = Math.round(slope * (segment + 0.5 - SEGMENTS_PER_BAND / 2) * SEGMENT_WIDTH);
-      sum += segments.getValue(bandIndex * SEGMENTS_PER_BAND + segment, y + rise);
+      sum += segments.getValue(bandIndex * SEGMENTS_PER_BAND + segment, y + (rises[segment] ?? 0));
     }
     maximum = Math.max(maximum, sum / SEGMENTS_PER_BAND);
   }
@@ -74,9 +84,11 @@ export function measureLineProfiles(
   const segments = measureSegments(
     resampleRaster(image, region, bandCount * PIXELS_PER_UNIT, length * PIXELS_PER_UNIT),
   );
-  const strengths = Plane.create(bandCount, segments.height, (bandIndex, y) => measureBand(segments, bandIndex, y));
+  const strengths = new Plane(bandCount, segments.height).mapValues((_, bandIndex, y) =>
+    measureBand(segments, bandIndex, y),
+  );
   // A strong line saturates several pixels; blurring moves its maximum to the middle.
-  const blurred = blurPlane(blurPlane(strengths, 0, 2), 0, 2);
+  const blurred = blurColumns(blurColumns(strengths, 2), 2);
   return createRange(0, bandCount - 1).map(
     (bandIndex) => (position) =>
       blurred.getValue(bandIndex, Math.floor((position - positions.start) * PIXELS_PER_UNIT)),

@@ -1,7 +1,9 @@
 import { getItem, sumNumbers } from '@golf/core';
 import { clampNumber, createOffsets, findBest, interpolateValues } from '../statistics';
-import { type LineProfile, type Peak, PIXELS_PER_UNIT } from './line-profiles';
+import type { LineProfile, Peak } from './line-profiles';
 
+const BEND_STIFFNESS = 4;
+const SEARCH_STEP = 0.02;
 const SEARCH_RADIUS = { shift: 0.25, stretch: 0.2, bend: 0.06 };
 /** The fraction of a band's correction that carries over as the lines' direction. */
 const DIRECTION_GAIN = 0.6;
@@ -82,13 +84,14 @@ function followLines(family: LineFamily, profiles: LineProfile[], options: Track
   let { start: warp, direction } = options;
   return profiles.map((profile) => {
     warp = addWarps(warp, direction);
-    const correction = searchWarps(SEARCH_RADIUS, 0.5 / PIXELS_PER_UNIT, (candidate) => {
-      const cost = options.stiffness * (candidate.shift ** 2 + candidate.stretch ** 2 + candidate.bend ** 2);
+    const correction = searchWarps(SEARCH_RADIUS, SEARCH_STEP, (candidate) => {
+      const cost =
+        options.stiffness * (candidate.shift ** 2 + candidate.stretch ** 2 + BEND_STIFFNESS * candidate.bend ** 2);
       return scoreWarp(family, addWarps(warp, candidate), profile) - cost;
     });
     if (scoreWarp(family, addWarps(warp, correction), profile) >= options.minStrength) {
       warp = addWarps(warp, correction);
-      direction = addWarps(direction, correction, DIRECTION_GAIN);
+      direction = addWarps(direction, { ...correction, bend: 0 }, DIRECTION_GAIN);
     }
     return warp;
   });

@@ -1,4 +1,5 @@
 import { getItem } from '@golf/core';
+import { interpolateValues } from '../statistics';
 
 export interface Point {
   x: number;
@@ -14,6 +15,8 @@ export interface Box {
   width: number;
   height: number;
   angle: number;
+  /** For text on curled paper: the offset of the centre line in each of several equal slices of the width. */
+  curve?: number[];
 }
 
 export function getDistance(first: Point, second: Point): number {
@@ -31,12 +34,18 @@ export function getRelativePoint(point: Point, origin: Point, angle: number): Po
 }
 
 /** Returns the mapping from the unit square onto `box`. */
-export function createBoxMapping({ center, width, height, angle }: Box): Mapping {
+export function createBoxMapping({ center, width, height, angle, curve }: Box): Mapping {
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  return (x, y) => ({
-    x: center.x + (x - 0.5) * width * cosine - (y - 0.5) * height * sine,
-    y: center.y + (x - 0.5) * width * sine + (y - 0.5) * height * cosine,
-  });
+  return (x, y) => {
+    const along = (x - 0.5) * width;
+    const across = (y - 0.5) * height + (curve ? interpolateValues(curve, x * curve.length - 0.5) : 0);
+    return { x: center.x + along * cosine - across * sine, y: center.y + along * sine + across * cosine };
+  };
+}
+
+/** Returns the straight part of `box` that is `width` wide and centred at the fraction `position` of its width. */
+export function sliceBox(box: Box, position: number, width: number): Box {
+  return { center: createBoxMapping(box)(position, 0.5), width, height: box.height, angle: box.angle };
 }
 
 /** Returns the width over the height of the area onto which `region` maps the unit square. */

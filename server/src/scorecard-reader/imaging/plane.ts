@@ -1,3 +1,4 @@
+import { clampNumber } from '../statistics';
 import type { Point } from './geometry';
 
 /** A single-channel image of floats. */
@@ -7,14 +8,6 @@ export class Plane {
     readonly height: number,
     readonly values: Float32Array = new Float32Array(width * height),
   ) {}
-
-  static create(width: number, height: number, getValue: (x: number, y: number) => number): Plane {
-    const plane = new Plane(width, height);
-    for (let y = 0; y < height; y++) {
-      for (let x = 0; x < width; x++) plane.values[y * width + x] = getValue(x, y);
-    }
-    return plane;
-  }
 
   /** `x` and `y` are integers. Edge pixels repeat outside the plane. */
   getValue(x: number, y: number): number {
@@ -31,8 +24,19 @@ export class Plane {
     return x >= 0 && y >= 0 && x < this.width && y < this.height;
   }
 
+  getSum(): number {
+    let sum = 0;
+    for (const value of this.values) sum += value;
+    return sum;
+  }
+
   mapValues(getValue: (value: number, x: number, y: number) => number): Plane {
-    return Plane.create(this.width, this.height, (x, y) => getValue(this.getValue(x, y), x, y));
+    const { width, height, values } = this;
+    const mapped = new Float32Array(values.length);
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) mapped[y * width + x] = getValue(values[y * width + x] ?? 0, x, y);
+    }
+    return new Plane(width, height, mapped);
   }
 }
 
@@ -44,62 +48,68 @@ export function transposePlane({ width, height, values }: Plane): Plane {
   return transposed;
 }
 
-function blurRows(plane: Plane, radius: number): Plane {
-  const blurred = new Plane(plane.width, plane.height);
-  for (let y = 0; y < plane.height; y++) {
-    let sum = 0;
-    for (let x = -radius; x <= radius; x++) sum += plane.getValue(x, y);
-    for (let x = 0; x < plane.width; x++) {
-      blurred.values[y * plane.width + x] = sum / (2 * radius + 1);
-      sum += plane.getValue(x + radius + 1, y) - plane.getValue(x - radius, y);
+/** Box blur along y. */
+export function blurColumns({ width, height, values }: Plane, radius: number): Plane {
+  const blurred = new Float32Array(values.length);
+  const weight = 1 / (2 * radius + 1);
+  for (let y = 0; y < height; y++) {
+    for (let offset = -radius; offset <= radius; offset++) {
+      const shift = (clampNumber(y + offset, 0, height - 1) - y) * width;
+      for (let index = y * width; index < (y + 1) * width; index++) {
+        blurred[index] = (blurred[index] ?? 0) + (values[index + shift] ?? 0) * weight;
+      }
     }
   }
-  return blurred;
+  return new Plane(width, height, blurred);
 }
 
-/** Box blur. */
-export function blurPlane(plane: Plane, xRadius: number, yRadius: number): Plane {
-  return transposePlane(blurRows(transposePlane(blurRows(plane, xRadius)), yRadius));
-}
-
-function dilateRows(plane: Plane, radius: number): Plane {
-  const { width, values } = plane;
-  return Plane.create(width, plane.height, (x, y) => {
+/** Dilates each row and transposes the result, so that two calls dilate both ways. */
+function dilateAndTranspose({ width, height, values }: Plane, radius: number): Plane {
+  const dilated = new Float32Array(values.length);
+  for (let y = 0; y < height; y++) {
+    let maximumIndex = -1;
     let maximum = -Infinity;
-    const lastIndex = y * width + Math.min(width - 1, x + radius);
-    for (let index = y * width + Math.max(0, x - radius); index <= lastIndex; index++) {
-      const value = values[index] ?? 0;
-      if (value > maximum) maximum = value;
+    for (let x = 0; x < width; x++) {
+      const firstIndex = y * width + Math.max(0, x - radius);
+      const lastIndex = y * width + Math.min(width - 1, x + radius);
+      // The window is scanned again only when its maximum has left it.
+      const isStale = maximumIndex < firstIndex;
+      if (isStale) maximum = -Infinity;
+      for (let index = isStale ? firstIndex : lastIndex; index <= lastIndex; index++) {
+        const value = values[index] ?? 0;
+        if (value < maximum) continue;
+        maximum = value;
+        maximumIndex = index;
+      }
+      dilated[x * height + y] = maximum;
     }
-    return maximum;
-  });
+  }
+  return new Plane(height, width, dilated);
 }
 
 /** Greyscale dilation by a rectangle. */
 export function dilatePlane(plane: Plane, xRadius: number, yRadius = xRadius): Plane {
-  const dilated = dilateRows(plane, xRadius);
-  return yRadius === 0 ? dilated : transposePlane(dilateRows(transposePlane(dilated), yRadius));
+  return dilateAndTranspose(dilateAndTranspose(plane, xRadius), yRadius);
 }
 
 export function invertPlane({ width, height, values }: Plane): Plane {
-  return new Plane(
-    width,
-    height,
-    values.map((value) => 1 - value),
-  );
+  const inverted = new Float32Array(values.length);
+  for (let index = 0; index < values.length; index++) inverted[index] = 1 - (values[index] ?? 0);
+  return new Plane(width, height, inverted);
 }
 
-/** Morphological closing: fills the valleys that the rectangle does not fit into. */
-export function closePlane(plane: Plane, xRadius: number, yRadius = xRadius): Plane {
-  return invertPlane(dilatePlane(invertPlane(dilatePlane(plane, xRadius, yRadius)), xRadius, yRadius));
+/** Morphological closing: fills the valleys that are narrower than `2 * radius`. */
+export function closePlane(plane: Plane, radius: number): Plane {
+  return invertPlane(dilatePlane(invertPlane(dilatePlane(plane, radius)), radius));
 }
 
 /** Returns the 8-connected components of the pixels above `threshold`. */
 export function findComponents(plane: Plane, threshold: number): Point[][] {
   const isVisited = new Uint8Array(plane.values.length);
   const visitPixel = (x: number, y: number): boolean => {
-    if (!plane.containsPixel(x, y) || isVisited[y * plane.width + x] || plane.getValue(x, y) <= threshold) return false;
-    isVisited[y * plane.width + x] = 1;
+    const index = y * plane.width + x;
+    if (!plane.containsPixel(x, y) || isVisited[index] || (plane.values[index] ?? 0) <= threshold) return false;
+    isVisited[index] = 1;
     return true;
   };
   const growComponent = (seed: Point): Point[] => {

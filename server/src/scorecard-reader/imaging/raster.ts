@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-import { clampNumber } from '../statistics';
 import { type Box, getDistance, type Mapping } from './geometry';
 import { Plane } from './plane';
 
@@ -11,6 +9,8 @@ const MAX_SAMPLE_SPACING = 2;
 const EDGE_TOLERANCE = 4;
 /** A mapping is evaluated once for this many samples, and interpolated between them. */
 const RUN_LENGTH = 20;
+const FRACTION_BITS = 7;
+const FIXED_ONE = 1 << FRACTION_BITS;
 
 /** An 8-bit RGB image with interleaved channels. */
 export interface Raster {
@@ -19,38 +19,50 @@ export interface Raster {
   data: Uint8Array;
 }
 
-/** Decodes the image at `imagePath`, applies its EXIF orientation and scales its longer side to `size`. */
-export async function loadRaster(imagePath: string, size: number): Promise<Raster> {
-  const { data, info } = await sharp(imagePath)
-    .autoOrient()
-    .resize(size, size, { fit: 'inside' })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, data };
-}
-
 export function getRasterBox({ width, height }: Raster): Box {
   return { center: { x: width / 2, y: height / 2 }, width, height, angle: 0 };
 }
 
 /** Adds the bilinear sample of `source` at `x`, `y` to the pixel of `sums` that starts at `index`. */
-function addSample({ width, height, data }: Raster, x: number, y: number, sums: Float32Array, index: number): void {
-  const clampedX = clampNumber(x - 0.5, 0, width - 1.001);
-  const clampedY = clampNumber(y - 0.5, 0, height - 1.001);
-  const isOutside = Math.abs(x - clampedX) + Math.abs(y - clampedY) > EDGE_TOLERANCE;
-  const column = clampedX | 0;
-  const row = clampedY | 0;
-  const xFraction = clampedX - column;
-  const yFraction = clampedY - row;
-  for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-    const upperIndex = (row * width + column) * CHANNEL_COUNT + channel;
-    const lowerIndex = upperIndex + width * CHANNEL_COUNT;
-    const upper = (data[upperIndex] ?? 0) * (1 - xFraction) + (data[upperIndex + CHANNEL_COUNT] ?? 0) * xFraction;
-    const lower = (data[lowerIndex] ?? 0) * (1 - xFraction) + (data[lowerIndex + CHANNEL_COUNT] ?? 0) * xFraction;
-    const level = isOutside ? MAX_LEVEL : upper * (1 - yFraction) + lower * yFraction;
-    sums[index + channel] = (sums[index + channel] ?? 0) + level;
+function addSample({ width, height, data }: Raster, x: number, y: number, sums: Int32Array, index: number): void {
+  if (x < -EDGE_TOLERANCE || y < -EDGE_TOLERANCE || x > width + EDGE_TOLERANCE || y > height + EDGE_TOLERANCE) {
+    for (let to = index; to < index + CHANNEL_COUNT; to++) sums[to] = (sums[to] ?? 0) + MAX_LEVEL;
+    return;
+  }
+  // Fixed-point arithmetic, because this is the reader's innermost loop.
+  const fixedX = Math.max(0, Math.min((width - 1) * FIXED_ONE - 1, ((x - 0.5) * FIXED_ONE) | 0));
+  const fixedY = Math.max(0, Math.min((height - 1) * FIXED_ONE - 1, ((y - 0.5) * FIXED_ONE) | 0));
+  const right = fixedX & (FIXED_ONE - 1);
+  const down = fixedY & (FIXED_ONE - 1);
+  let upperIndex = ((fixedY >> FRACTION_BITS) * width + (fixedX >> FRACTION_BITS)) * CHANNEL_COUNT;
+  let lowerIndex = upperIndex + width * CHANNEL_COUNT;
+  for (let to = index; to < index + CHANNEL_COUNT; to++, upperIndex++, lowerIndex++) {
+    const upper = (data[upperIndex] ?? 0) * (FIXED_ONE - right) + (data[upperIndex + CHANNEL_COUNT] ?? 0) * right;
+    const lower = (data[lowerIndex] ?? 0) * (FIXED_ONE - right) + (data[lowerIndex + CHANNEL_COUNT] ?? 0) * right;
+    sums[to] = (sums[to] ?? 0) + ((upper * (FIXED_ONE - down) + lower * down) >> (2 * FRACTION_BITS));
+  }
+}
+
+/** Adds `xSampleCount` samples of the line of `region` at `y` to each pixel of the row `sums`. */
+function addSampleRow(source: Raster, region: Mapping, y: number, xSampleCount: number, sums: Int32Array): void {
+  const columnCount = (sums.length / CHANNEL_COUNT) * xSampleCount;
+  let start = region(0, y);
+  for (let runStart = 0; runStart < columnCount; runStart += RUN_LENGTH) {
+    const end = region((runStart + RUN_LENGTH) / columnCount, y);
+    const runEnd = Math.min(columnCount, runStart + RUN_LENGTH);
+    const { x: startX, y: startY } = start;
+    const xStep = (end.x - startX) / RUN_LENGTH;
+    const yStep = (end.y - startY) / RUN_LENGTH;
+    for (let column = runStart, offset = 0.5; column < runEnd; column++, offset++) {
+      addSample(
+        source,
+        startX + xStep * offset,
+        startY + yStep * offset,
+        sums,
+        ((column / xSampleCount) | 0) * CHANNEL_COUNT,
+      );
+    }
+    start = end;
   }
 }
 
@@ -59,41 +71,35 @@ export function resampleRaster(source: Raster, region: Mapping, width: number, h
   const center = region(0.5, 0.5);
   const xSampleCount = Math.ceil(getDistance(center, region(0.5 + 1 / width, 0.5)) / MAX_SAMPLE_SPACING);
   const ySampleCount = Math.ceil(getDistance(center, region(0.5, 0.5 + 1 / height)) / MAX_SAMPLE_SPACING);
-  const columnCount = width * xSampleCount;
-  const rowCount = height * ySampleCount;
-  const sums = new Float32Array(width * height * CHANNEL_COUNT);
-  for (let row = 0; row < rowCount; row++) {
-    const rowIndex = Math.floor(row / ySampleCount) * width;
-    let start = region(0, (row + 0.5) / rowCount);
-    for (let runStart = 0; runStart < columnCount; runStart += RUN_LENGTH) {
-      const end = region((runStart + RUN_LENGTH) / columnCount, (row + 0.5) / rowCount);
-      for (let column = runStart; column < Math.min(columnCount, runStart + RUN_LENGTH); column++) {
-        const fraction = (column - runStart + 0.5) / RUN_LENGTH;
-        const index = (rowIndex + ((column / xSampleCount) | 0)) * CHANNEL_COUNT;
-        addSample(source, start.x + (end.x - start.x) * fraction, start.y + (end.y - start.y) * fraction, sums, index);
-      }
-      start = end;
+  const sampleWeight = 1 / (xSampleCount * ySampleCount);
+  const sums = new Int32Array(width * CHANNEL_COUNT);
+  const data = new Uint8Array(height * sums.length);
+  for (let row = 0; row < height; row++) {
+    sums.fill(0);
+    for (let sample = 0; sample < ySampleCount; sample++) {
+      addSampleRow(source, region, (row + (sample + 0.5) / ySampleCount) / height, xSampleCount, sums);
     }
+    const rowOffset = row * sums.length;
+    for (let index = 0; index < sums.length; index++) data[rowOffset + index] = (sums[index] ?? 0) * sampleWeight + 0.5;
   }
-  const data = new Uint8Array(sums.length);
-  for (let index = 0; index < data.length; index++)
-    data[index] = (sums[index] ?? 0) / (xSampleCount * ySampleCount) + 0.5;
   return { width, height, data };
 }
 
 /** Returns the mean of the channels, from 0 (black) to 1 (white). */
 export function getBrightness({ width, height, data }: Raster): Plane {
-  return Plane.create(width, height, (x, y) => {
-    const index = (y * width + x) * CHANNEL_COUNT;
-    return ((data[index] ?? 0) + (data[index + 1] ?? 0) + (data[index + 2] ?? 0)) / (CHANNEL_COUNT * MAX_LEVEL);
-  });
+  const plane = new Plane(width, height);
+  for (let pixel = 0, index = 0; index < data.length; pixel++, index += CHANNEL_COUNT) {
+    plane.values[pixel] =
+      ((data[index] ?? 0) + (data[index + 1] ?? 0) + (data[index + 2] ?? 0)) / (CHANNEL_COUNT * MAX_LEVEL);
+  }
+  return plane;
 }
 
 /** The inverse of `getBrightness`. */
 export function createGreyRaster({ width, height, values }: Plane): Raster {
   const data = new Uint8Array(width * height * CHANNEL_COUNT);
-  for (let index = 0; index < data.length; index++) {
-    data[index] = clampNumber(values[Math.floor(index / CHANNEL_COUNT)] ?? 0, 0, 1) * MAX_LEVEL;
+  for (let pixel = 0, index = 0; index < data.length; pixel++, index += CHANNEL_COUNT) {
+    data[index] = data[index + 1] = data[index + 2] = (values[pixel] ?? 0) * MAX_LEVEL;
   }
   return { width, height, data };
 }

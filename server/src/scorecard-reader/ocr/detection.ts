@@ -1,7 +1,7 @@
-import { type Box, createBoxMapping, getBoundingBox, type Point } from '../imaging/geometry';
+import { type Box, createBoxMapping, getBoundingBox, getRelativePoint, type Point } from '../imaging/geometry';
 import { findComponents, Plane } from '../imaging/plane';
-import { type Raster, resampleRaster } from '../imaging/raster';
-import { getMean } from '../statistics';
+import { getRasterBox, type Raster, resampleRaster } from '../imaging/raster';
+import { getMean, getMedian, getQuantile } from '../statistics';
 import { detectionModel, runModel } from './models';
 
 /** The model's input sides are multiples of this. */
@@ -13,6 +13,10 @@ const MIN_PIXEL_COUNT = 10;
 const UNCLIP_RATIO = 1.6;
 /** The principal axis of a region with a lower aspect ratio says nothing about its text's direction. */
 const MIN_ORIENTED_ASPECT_RATIO = 2.5;
+const MIN_WORD_ASPECT_RATIO = 1.6;
+const SLICE_ASPECT_RATIO = 4;
+const MIN_SLICE_COUNT = 3;
+const HEIGHT_QUANTILE = 0.8;
 
 function getPrincipalAngle(points: Point[]): number {
   const meanX = getMean(points.map(({ x }) => x));
@@ -22,15 +26,32 @@ function getPrincipalAngle(points: Point[]): number {
   return Math.atan2(2 * covariance, varianceDifference) / 2;
 }
 
+/** Fits `box` to the curve of a long line of text, whose straight bounding box would take in its neighbours. */
+function followCurve(box: Box, points: Point[]): Box {
+  const sliceCount = Math.floor(box.width / (SLICE_ASPECT_RATIO * box.height));
+  if (sliceCount < MIN_SLICE_COUNT) return box;
+  const slices: number[][] = Array.from({ length: sliceCount }, () => []);
+  for (const point of points) {
+    const { x, y } = getRelativePoint(point, box.center, box.angle);
+    slices[Math.floor((x / box.width + 0.5) * sliceCount)]?.push(y);
+  }
+  const heights = slices.map((offsets) => getQuantile(offsets, 1) - getQuantile(offsets, 0) + 1);
+  return { ...box, height: getQuantile(heights, HEIGHT_QUANTILE), curve: slices.map(getMean) };
+}
+
 function createTextBox(points: Point[]): Box {
   const oriented = getBoundingBox(points, getPrincipalAngle(points));
-  const box = oriented.width / oriented.height >= MIN_ORIENTED_ASPECT_RATIO ? oriented : getBoundingBox(points);
+  const box =
+    oriented.width / oriented.height >= MIN_ORIENTED_ASPECT_RATIO
+      ? followCurve(oriented, points)
+      : getBoundingBox(points);
   const growth = (box.width * box.height * UNCLIP_RATIO) / (box.width + box.height);
   return { ...box, width: box.width + growth, height: box.height + growth };
 }
 
-/** Finds the lines of text in `area` of `image`, which the model sees scaled to about `pixelCount` pixels. */
-export async function detectText(image: Raster, area: Box, pixelCount: number): Promise<Box[]> {
+/** Finds the lines of text in `image`, which the model sees scaled to about `pixelCount` pixels. */
+export async function detectText(image: Raster, pixelCount: number): Promise<Box[]> {
+  const area = getRasterBox(image);
   const scale = Math.sqrt(pixelCount / (area.width * area.height));
   const scaleSide = (side: number): number => Math.ceil((side * scale) / MODEL_STRIDE) * MODEL_STRIDE;
   const [width, height] = [scaleSide(area.width), scaleSide(area.height)];
@@ -41,4 +62,11 @@ export async function detectText(image: Raster, area: Box, pixelCount: number): 
     .filter((pixels) => pixels.length >= MIN_PIXEL_COUNT)
     .filter((pixels) => getMean(pixels.map(({ x, y }) => probabilities.getValue(x, y))) >= BOX_THRESHOLD)
     .map((pixels) => createTextBox(pixels.map(({ x, y }) => mapToImage((x + 0.5) / width, (y + 0.5) / height))));
+}
+
+/** Returns the usual height of a line of text, going by the boxes that hold several characters. */
+export function getTextHeight(boxes: Box[]): number {
+  return getMedian(
+    boxes.filter(({ width, height }) => width > MIN_WORD_ASPECT_RATIO * height).map(({ height }) => height),
+  );
 }

@@ -1,12 +1,13 @@
 import { sumNumbers } from '@golf/core';
-import { type Box, createBoxMapping } from '../imaging/geometry';
+import { type Box, createBoxMapping, sliceBox } from '../imaging/geometry';
 import type { Raster } from '../imaging/raster';
 import { decodeCharacters, recognizeRegion } from './recognition';
 
 const QUARTER_TURN = Math.PI / 2;
-const SAMPLE_COUNT = 20;
-const MAX_SAMPLE_ASPECT_RATIO = 4;
+const SAMPLE_COUNT = 12;
+const MAX_SAMPLE_ASPECT_RATIO = 3;
 const LEGIBLE_PROBABILITY = 0.9;
+const MIN_RELATIVE_LEGIBILITY = 0.2;
 
 /** Returns the length-weighted mean direction of `boxes`, modulo a quarter turn. */
 function getTilt(boxes: Box[]): number {
@@ -21,8 +22,7 @@ async function countLegibleCharacters(photo: Raster, boxes: Box[], angle: number
     const alignment = Math.cos(box.angle - angle);
     if (Math.abs(alignment) < Math.SQRT1_2) continue;
     const region = createBoxMapping({
-      ...box,
-      width: Math.min(box.width, box.height * MAX_SAMPLE_ASPECT_RATIO),
+      ...sliceBox(box, 0.5, Math.min(box.width, box.height * MAX_SAMPLE_ASPECT_RATIO)),
       angle: alignment > 0 ? box.angle : box.angle + Math.PI,
     });
     const characters = decodeCharacters(await recognizeRegion(photo, region));
@@ -42,8 +42,9 @@ export async function rankTextAngles(photo: Raster, textBoxes: Box[]): Promise<n
     const angle = tilt + turnCount * QUARTER_TURN;
     candidates.push({ angle, count: await countLegibleCharacters(photo, samples, angle) });
   }
+  const bestCount = Math.max(...candidates.map(({ count }) => count));
   return candidates
-    .filter(({ count }) => count > 0)
+    .filter(({ count }) => count > MIN_RELATIVE_LEGIBILITY * bestCount)
     .sort((first, second) => second.count - first.count)
     .map(({ angle }) => angle);
 }

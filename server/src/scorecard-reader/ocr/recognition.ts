@@ -3,6 +3,7 @@ import { getAspectRatio, type Mapping } from '../imaging/geometry';
 import { type Raster, resampleRaster } from '../imaging/raster';
 import { clampNumber } from '../statistics';
 import { CHARACTERS, recognitionModel, runModel } from './models';
+import type { RecognizedCharacter } from './text-line';
 
 export const LINE_HEIGHT = 48;
 /** The model emits one frame for every 8 pixels of width. */
@@ -13,13 +14,6 @@ const MAX_FRAME_COUNT = 240;
 /** The probability of each of `CHARACTERS` at one time step. */
 export type Frame = Float32Array;
 
-export interface RecognizedCharacter {
-  text: string;
-  probability: number;
-  /** From 0 at the region's left edge to 1 at its right edge. */
-  position: number;
-}
-
 /** Runs the recognition model on `line`, which is `LINE_HEIGHT` high and a multiple of `FRAME_WIDTH` wide. */
 export async function recognizeLine(line: Raster): Promise<Frame[]> {
   const output = await runModel(recognitionModel, line);
@@ -29,8 +23,8 @@ export async function recognizeLine(line: Raster): Promise<Frame[]> {
 }
 
 /** Runs the recognition model on the line of text onto which `region` maps the unit square. */
-export async function recognizeRegion(image: Raster, region: Mapping, widthScale = 1): Promise<Frame[]> {
-  const naturalFrameCount = Math.round((getAspectRatio(region) * widthScale * LINE_HEIGHT) / FRAME_WIDTH);
+export async function recognizeRegion(image: Raster, region: Mapping): Promise<Frame[]> {
+  const naturalFrameCount = Math.round((getAspectRatio(region) * LINE_HEIGHT) / FRAME_WIDTH);
   const frameCount = clampNumber(naturalFrameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT);
   return recognizeLine(resampleRaster(image, region, frameCount * FRAME_WIDTH, LINE_HEIGHT));
 }
@@ -54,8 +48,4 @@ export function decodeCharacters(frames: Frame[]): RecognizedCharacter[] {
       position: (frameIndex + 0.5) / frames.length,
     };
   });
-}
-
-export function joinCharacters(characters: RecognizedCharacter[]): string {
-  return characters.map(({ text }) => text).join('');
 }

@@ -1,6 +1,5 @@
-import { type Box, getRelativePoint } from '../imaging/geometry';
-import { getSpan, type TextLine, type TextSpan } from '../ocr/page';
-import { findBest } from '../statistics';
+import { getSpan, type TextLine, type TextSpan } from '../ocr/text-line';
+import { findNeighbour } from './neighbours';
 
 const DECIMAL_RATING = String.raw`[2-8]\d[.,]\d`;
 const SLOPE = String.raw`(?<slope>1[0-4]\d|15[0-5]|[6-9]\d|5[5-9])`;
@@ -50,28 +49,6 @@ function parseLine(line: TextLine): { pairs: RatingPair[]; loneRatings: Omit<Rat
     prefix: getPrefix(line, match.index),
   }));
   return { pairs, loneRatings };
-}
-
-export type Direction = 'left' | 'right' | 'above' | 'below';
-
-/** Returns the nearest of `items` in line with `origin`, within `maxDistance` text heights in `direction`. */
-export function findNeighbour<Item extends { box: Box }>(
-  origin: Box,
-  items: Item[],
-  direction: Direction,
-  maxDistance: number,
-): Item | undefined {
-  const candidates = items.flatMap((item) => {
-    const { x, y } = getRelativePoint(item.box.center, origin.center, origin.angle);
-    const distance = { left: -x, right: x, above: -y, below: y }[direction] / origin.height;
-    const isInLine =
-      direction === 'left' || direction === 'right'
-        ? Math.abs(y) < (origin.height + item.box.height) / 2.5
-        : Math.abs(x) < (origin.width + item.box.width) / 2;
-    const offset = direction === 'left' || direction === 'right' ? Math.abs(y) / origin.height : 0;
-    return isInLine && distance > 0 && distance <= maxDistance ? { item, cost: distance + 10 * offset } : [];
-  });
-  return findBest(candidates, ({ cost }) => -cost)?.item;
 }
 
 /** Finds each course rating on the page together with its slope. */

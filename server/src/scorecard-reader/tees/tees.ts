@@ -1,19 +1,21 @@
 import { LIMITS, type ReadCell, type ReadTee } from '@golf/core';
-import type { CardRow } from '../card/card-rows';
+import type { CardRow } from '../card/card-row';
 import { formatName } from '../card/names';
 import { HOLES_PER_NINE } from '../grid/hole-axis';
 import { containsPosition } from '../grid/interval';
 import { invertMapping, type Point } from '../imaging/geometry';
-import type { TextLine, TextSpan } from '../ocr/page';
+import type { TextLine, TextSpan } from '../ocr/text-line';
 import { findBest } from '../statistics';
-import { findNeighbour, findRatingPairs, type RatingPair } from './ratings';
+import { findNeighbour } from './neighbours';
+import type { RatingPair } from './ratings';
 
-const MIN_CERTAIN_PROBABILITY = 0.85;
+const MIN_CERTAIN_PROBABILITY = 0.8;
 /** How far a tee's name can be from its rating, in text heights. */
 const MAX_NAME_DISTANCE = { left: 30, above: 5 };
 const WOMEN_MARKER = /wom[ae]n|lad[iy]|(?<![a-z])[wl]\W*$/i;
 const NON_NAME_WORDS = /(?:wo)?men'?s?|ladies'?|course|ratings?|slope|\btees?\b|tees$|yards|\byds\b|\b[a-z]\b/gi;
 const WOMEN_SUFFIX = ' W';
+const MAX_NINE_HOLE_RATING = 45;
 
 /** Splits a marker that ran into the name before it, as in "WhiteL". */
 function separateWords(text: string): string {
@@ -25,7 +27,7 @@ function extractName(text: string): string {
 }
 
 /** Returns the row of yardages that `point` is on, going by the nearer nine. */
-function findYardageRow(rows: CardRow[], point: Point): CardRow | undefined {
+export function findYardageRow(rows: CardRow[], point: Point): CardRow | undefined {
   const candidates = rows.flatMap((row) =>
     row.nines.flatMap((nine) => {
       if (!nine) return [];
@@ -58,10 +60,13 @@ function createCell(value: number, { probability }: TextSpan): ReadCell {
 }
 
 /** Returns the tees from the top of the page down, men's first. A women's rating is named like "Red W". */
-export function readTees(lines: TextLine[], rows: CardRow[]): ReadTee[] {
-  const pairs = findRatingPairs(lines)
-    .sort((first, second) => first.rating.box.center.y - second.rating.box.center.y)
+export function createTees(ratingPairs: RatingPair[], lines: TextLine[], rows: CardRow[]): ReadTee[] {
+  const allPairs = ratingPairs
+    .toSorted((first, second) => first.rating.box.center.y - second.rating.box.center.y)
     .map((pair) => ({ ...pair, name: findName(pair, lines, rows), value: parseRating(pair.rating) }));
+  // Some cards also rate each nine on its own.
+  const fullRoundPairs = allPairs.filter(({ value }) => value > MAX_NINE_HOLE_RATING);
+  const pairs = fullRoundPairs.length > 0 ? fullRoundPairs : allPairs;
   return pairs
     .map((pair) => {
       // From the same tee, the women's rating is the higher.
