@@ -4,6 +4,7 @@ import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   /** Nothing renders without a message. */
@@ -19,6 +20,7 @@ const useStyles = createThemedStyles((colors) => ({
 
 export function Banner({ message, icon = TriangleAlert, children }: BannerProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Column gap="sm" style={styles.banner}>

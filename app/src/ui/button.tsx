@@ -5,10 +5,13 @@ import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
-const LABEL_COLORS = { primary: 'onAccent', secondary: 'text', plain: 'sideBText', danger: 'onSide' } satisfies Record<
-  string,
-  ColorName
->;
+const LABEL_COLORS = {
+  primary: 'onAccent',
+  secondary: 'text',
+  plain: 'sideBText',
+  plainDanger: 'danger',
+  danger: 'onSide',
+} satisfies Record<string, ColorName>;
 
 interface ButtonProps {
   label: string;
@@ -38,6 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   plain: {},
+  plainDanger: {},
   danger: { backgroundColor: colors.sideA },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { RADIUS, SPACING, useColors, type ColorName } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -12,6 +12,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
   flexible: { flex: 1, minWidth: 0 },
+  panel: { borderRadius: RADIUS.control, overflow: 'hidden' },
+  padded: { padding: SPACING.lg, gap: SPACING.md },
 });
 
 export function Column({ gap = 'md', isFlexible, style, ...props }: StackProps): ReactNode {
@@ -33,13 +35,14 @@ export function Row({
   );
 }
 
-const usePanelStyles = createThemedStyles((colors) => ({
-  panel: { backgroundColor: colors.surface, borderRadius: RADIUS.control, overflow: 'hidden' },
-  padded: { padding: SPACING.lg, gap: SPACING.md },
-}));
+interface PanelProps extends ViewProps {
+  isPadded?: boolean;
+  /** Text on a navy fill takes the `onBand` colours. */
+  fill?: ColorName;
+}
 
 /** A flat surface. Leave `isPadded` off around `ListRow`s, which pad themselves. */
-export function Panel({ isPadded, style, ...props }: ViewProps & { isPadded?: boolean }): ReactNode {
-  const panelStyles = usePanelStyles();
-  return <View style={[panelStyles.panel, isPadded && panelStyles.padded, style]} {...props} />;
+export function Panel({ isPadded, fill = 'surface', style, ...props }: PanelProps): ReactNode {
+  const backgroundColor = useColors()[fill];
+  return <View style={[styles.panel, { backgroundColor }, isPadded && styles.padded, style]} {...props} />;
 }

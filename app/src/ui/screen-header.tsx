@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Text } from './text';
-import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING } from './theme';
+import { CONTENT_COLUMN, createThemedStyles, SPACING } from './theme';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -14,15 +14,15 @@ export interface ScreenHeaderProps {
   onBack?(): void;
   /** Controls at the right of the header; give icons the colour `onBand`. */
   actions?: ReactNode;
+  /** `BandTabs`, which stay under the title while the content scrolls. */
+  tabs?: ReactNode;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   band: { backgroundColor: colors.band },
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN,
     minHeight: 56,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -32,7 +32,7 @@ const useStyles = createThemedStyles((colors) => ({
   indented: { paddingLeft: SPACING.md },
 }));
 
-export function ScreenHeader({ title, overline, onBack, actions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, overline, onBack, actions, tabs }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.band, { paddingTop: useSafeAreaInsets().top }]}>
@@ -50,6 +50,7 @@ export function ScreenHeader({ title, overline, onBack, actions }: ScreenHeaderP
         </View>
         {actions}
       </View>
+      {tabs ? <View style={CONTENT_COLUMN}>{tabs}</View> : null}
     </View>
   );
 }

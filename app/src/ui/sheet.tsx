@@ -59,9 +59,13 @@ export function Sheet({ title, onClose, hasUnsavedInput, isFlush, footer, childr
       aria-label={title}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View onAccessibilityEscape={requestClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <Column isFlexible>
               <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
@@ -88,10 +92,13 @@ export function Sheet({ title, onClose, hasUnsavedInput, isFlush, footer, childr
   );
 }
 
-interface ConfirmSheetProps {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+}
+
+interface ConfirmSheetProps extends Confirmation {
   isBusy?: boolean;
   onConfirm(): void;
   onClose(): void;

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout';
 import { Text } from './text';
 import { createThemedStyles, FONTS, RADIUS, SPACING, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
   label: string;
@@ -33,6 +34,7 @@ export function TextField({ label, hint, error, onBlur, ...inputProps }: TextFie
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const handleBlur = (): void => {
     setIsFocused(false);
     onBlur?.();
@@ -44,6 +46,7 @@ export function TextField({ label, hint, error, onBlur, ...inputProps }: TextFie
       </Text>
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textMuted}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}

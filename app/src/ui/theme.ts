@@ -60,6 +60,7 @@ export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const RADIUS = { control: 4, sheet: 12 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
+export const CONTENT_COLUMN = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;
 
 /** The slant of tags, bars and strips. Apply it to a background view, never to text. */
 export const SLANT = [{ skewX: '-12deg' }];

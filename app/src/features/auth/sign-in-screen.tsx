@@ -8,10 +8,10 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChoiceGroup, type Choice } from '../../ui/choice-group';
 import { FlagArt } from '../../ui/flag-art';
-import { Column, Row } from '../../ui/layout';
+import { Hero } from '../../ui/hero';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { createThemedStyles, SPACING } from '../../ui/theme';
 import { SocialSignInButtons } from '../social-sign-in/social-sign-in-buttons';
 import { CodeScreen } from './code-screen';
 import { CredentialsForm, type AuthMode, type Credentials } from './credentials-form';
@@ -21,13 +21,7 @@ const MODE_CHOICES: Choice<AuthMode>[] = [
   { value: 'signUp', label: 'Create account' },
 ];
 
-const useStyles = createThemedStyles((colors) => ({
-  hero: { backgroundColor: colors.band, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
-  content: { padding: SPACING.lg },
-}));
-
 export const SignInScreen = observer(function SignInScreen(): ReactNode {
-  const styles = useStyles();
   const api = usePublicApi();
   const sessionStore = useSessionStore();
   const [mode, setMode] = useState<AuthMode>('signIn');
@@ -51,17 +45,17 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
     setIsAwaitingCode(true);
   };
   return (
-    <Screen title="Golf Match" layout="flush">
-      <Row style={styles.hero}>
-        <Column gap="xs" isFlexible>
-          <Text variant="display" color="onBand">
-            Who’s up?
-          </Text>
-          <Text color="onBandMuted">Every game you play with friends, scored live, with or without a signal.</Text>
-        </Column>
-        <FlagArt size={112} isOnBand />
-      </Row>
-      <Column gap="lg" style={styles.content}>
+    <Screen
+      title="Golf Match"
+      hero={
+        <Hero
+          headline="Who’s up?"
+          message="Every game you play with friends, scored live, with or without a signal."
+          art={<FlagArt size={112} isOnBand />}
+        />
+      }
+    >
+      <Column gap="lg">
         {sessionStore.wasTokenRefused && (
           <Banner message="You were signed out. Sign in again, and any scores saved on this phone will be sent." />
         )}

@@ -1,7 +1,8 @@
 import { createRange, sumNumbers, type Tee } from '@golf/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, Panel, Row } from '../../ui/layout';
+import { BandFigure } from '../../ui/band-figure';
+import { Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 
@@ -13,19 +14,6 @@ const useStyles = createThemedStyles((colors) => ({
   value: { flex: 1, textAlign: 'center', letterSpacing: 0 },
   total: { width: 36, flexShrink: 0, textAlign: 'center' },
 }));
-
-function HeadlineFigure({ label, value }: { label: string; value: string | number }): ReactNode {
-  return (
-    <Column gap="xxs" isFlexible>
-      <Text variant="label" color="onBandMuted" isCentered>
-        {label}
-      </Text>
-      <Text variant="display" color="onBand" isCentered>
-        {value}
-      </Text>
-    </Column>
-  );
-}
 
 interface CardRowProps {
   label: string;
@@ -76,9 +64,9 @@ export function TeeCard({ tee }: { tee: Tee }): ReactNode {
   return (
     <Panel>
       <Row style={styles.figures}>
-        <HeadlineFigure label="Par" value={sumNumbers(tee.pars)} />
-        <HeadlineFigure label="Rating" value={tee.rating.toFixed(1)} />
-        <HeadlineFigure label="Slope" value={tee.slope} />
+        <BandFigure label="Par" value={sumNumbers(tee.pars)} />
+        <BandFigure label="Rating" value={tee.rating.toFixed(1)} />
+        <BandFigure label="Slope" value={tee.slope} />
       </Row>
       <NineRows tee={tee} firstHole={1} />
       {tee.pars.length === 18 && <NineRows tee={tee} firstHole={10} />}

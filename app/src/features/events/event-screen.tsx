@@ -4,20 +4,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tv from 'lucide-react-native/icons/tv';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/context';
+import { BandTabs } from '../../ui/band-tabs';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { getTodayDate } from '../../ui/format-date';
-import { Column } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
-import { SPACING } from '../../ui/theme';
 import { EventExpenses } from '../expenses/event-expenses';
+import { ExpenseFooter } from '../expenses/expense-footer';
 import { EventStandings } from '../standings/event-standings';
 import { EventGate, StaleEventBanner, useIsOrganizer, type EventProps } from './event-gate';
 import { EventMenu } from './event-menu';
-import { EventTabs, type EventTab } from './event-tabs';
 import { EVENT_TYPE_NAMES } from './event-text';
 import { EventPeople } from './people/event-people';
 import { JoinRequests } from './people/join-requests';
@@ -25,7 +23,9 @@ import { EventSchedule } from './planning/event-schedule';
 import { canOpenRound, StartRoundButton } from './planning/start-round-button';
 import { getEventQueryKey } from './use-event';
 
-const styles = StyleSheet.create({ content: { padding: SPACING.lg } });
+const EVENT_TABS = ['Standings', 'Schedule', 'People', 'Expenses'] as const;
+
+type EventTab = (typeof EVENT_TABS)[number];
 
 function getInitialTab(event: EventDetail): EventTab {
   if (event.rounds.some((plan) => plan.roundStatus !== null)) return 'Standings';
@@ -50,9 +50,10 @@ function EventView({ event }: EventProps): ReactNode {
   const nextPlan = findNextRound(event, today);
 
   let footer: ReactNode = null;
-  if (tab === 'People' && canOrganize)
+  if (tab === 'Expenses') footer = <ExpenseFooter eventId={event.id} />;
+  else if (tab === 'People' && canOrganize)
     footer = <Button label="Add people" icon={UserPlus} onPress={() => router.push(`/event/${event.id}/people`)} />;
-  else if (tab !== 'Expenses' && nextPlan && nextPlan.date <= today && canOpenRound(event, nextPlan, userId))
+  else if (nextPlan && nextPlan.date <= today && canOpenRound(event, nextPlan, userId))
     footer = <StartRoundButton event={event} plan={nextPlan} />;
   else if (tab === 'Schedule' && canOrganize && event.rounds.length === 0)
     footer = <Button label="Add a round" icon={Plus} onPress={() => router.push(`/event/${event.id}/plan/new`)} />;
@@ -61,7 +62,7 @@ function EventView({ event }: EventProps): ReactNode {
     <Screen
       overline={`${EVENT_TYPE_NAMES[event.type]} · ${SCORING_MODES[event.scoringMode].name}`}
       title={event.name}
-      layout="flush"
+      contentKey={tab}
       onBack={goBack}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: getEventQueryKey(event.id) })}
       actions={
@@ -77,18 +78,23 @@ function EventView({ event }: EventProps): ReactNode {
           <EventMenu event={event} />
         </>
       }
+      tabs={
+        <BandTabs
+          label="Event"
+          tabs={EVENT_TABS.map((value) => ({ value, label: value }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
       footer={footer}
     >
-      <EventTabs selectedTab={tab} onSelect={setTab} />
-      <Column gap="xl" style={styles.content}>
-        <StaleEventBanner event={event} />
-        <LapsedBanner event={event} />
-        <JoinRequests event={event} />
-        {tab === 'Standings' && <EventStandings eventId={event.id} />}
-        {tab === 'Schedule' && <EventSchedule event={event} />}
-        {tab === 'People' && <EventPeople event={event} />}
-        {tab === 'Expenses' && <EventExpenses eventId={event.id} />}
-      </Column>
+      <StaleEventBanner event={event} />
+      <LapsedBanner event={event} />
+      <JoinRequests event={event} />
+      {tab === 'Standings' && <EventStandings eventId={event.id} />}
+      {tab === 'Schedule' && <EventSchedule event={event} />}
+      {tab === 'People' && <EventPeople event={event} />}
+      {tab === 'Expenses' && <EventExpenses eventId={event.id} />}
     </Screen>
   );
 }

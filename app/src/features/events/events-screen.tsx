@@ -8,8 +8,8 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { useAction } from '../../ui/use-action';
 import { EventCard } from './event-card';
-import { useAction } from './use-event-api';
 import { useEventList } from './use-event-list';
 
 function FriendEventCard({ summary, onRequested }: { summary: FriendEventSummary; onRequested(): unknown }): ReactNode {

@@ -13,8 +13,8 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { useAction } from '../../ui/use-action';
 import { EventCard } from './event-card';
-import { useAction } from './use-event-api';
 
 export function EventInvitationScreen(): ReactNode {
   const param = { token: encodeURIComponent(useLocalSearchParams<{ token: string }>().token) };

@@ -12,12 +12,12 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { EditorScreen } from '../../ui/editor-screen';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Column, Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { RuleChoice } from '../setup/rule-choice';
-import { EditorScreen } from './editor-screen';
 
 const pointsTextSchema = createDecimalTextSchema('Enter a number, like 1 or 0.5.');
 

@@ -7,10 +7,8 @@ import type {
   NewMember,
   RoundPlan,
 } from '@golf/core';
-import { useMutation } from '@tanstack/react-query';
 import { useAccount } from '../../account/context';
 import { readJson } from '../../api/client';
-import { showError } from '../../ui/toasts';
 import { getEventQueryKey } from './use-event';
 
 /** Each call stores the server's answer in the cache before it resolves. */
@@ -59,13 +57,4 @@ export function useEventApi(id: string): EventApi {
     decideRequest: (itemId, status) =>
       storeReply(routes.requests[':itemId'].$put({ param: { id, itemId }, json: { status } })),
   };
-}
-
-/** Runs a request for a button: `isBusy` while it runs, and a toast or the Paywall when it fails. */
-export function useAction(): { runAction(action: () => Promise<unknown>): void; isBusy: boolean } {
-  const { mutate, isPending } = useMutation({
-    mutationFn: (action: () => Promise<unknown>) => action(),
-    onError: showError,
-  });
-  return { runAction: mutate, isBusy: isPending };
 }

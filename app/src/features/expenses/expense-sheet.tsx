@@ -1,6 +1,5 @@
 import { expenseFormSchema, toExpenseFormValues, type ExpenseBook, type SaveExpenseRequest } from '@golf/core';
 import { useMutation } from '@tanstack/react-query';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { describeError } from '../../api/errors';
@@ -84,8 +83,7 @@ export function ExpenseSheet({ book, draft, onClose }: ExpenseSheetProps): React
       {!isNew && (
         <Button
           label={`Delete ${draft.kind}`}
-          variant="secondary"
-          icon={Trash}
+          variant="plainDanger"
           isBusy={deletion.isPending}
           onPress={deletion.mutate}
         />

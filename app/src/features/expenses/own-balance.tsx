@@ -2,7 +2,6 @@ import type { ExpenseBook } from '@golf/core';
 import type { ReactNode } from 'react';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
 import { formatMoney } from './format-money';
 
 export function OwnBalance({ book, memberId }: { book: ExpenseBook; memberId: string }): ReactNode {
@@ -11,7 +10,7 @@ export function OwnBalance({ book, memberId }: { book: ExpenseBook; memberId: st
     .filter(({ balanceMinor }) => balanceMinor !== 0);
   const totals = book.ledgers.map(({ totalMinor, currency }) => formatMoney(totalMinor, currency));
   return (
-    <Panel isPadded testID="own-balance" style={{ backgroundColor: useColors().band }}>
+    <Panel isPadded testID="own-balance" fill="bandRaised">
       <Row gap="lg" isWrapping>
         {openBalances.length === 0 && (
           <Text variant="display" color="onBand">

@@ -7,8 +7,8 @@ import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { getSettlementTitle } from './balance-chart';
 import { formatMoney } from './format-money';
+import { getSettlementTitle } from './member-balances';
 
 interface SettleUpSheetProps {
   book: ExpenseBook;

@@ -1,6 +1,13 @@
-import { formatHandicapIndex, handicapIndexTextSchema, nameSchema, type PlayerCandidate } from '@golf/core';
+import {
+  formatHandicapIndex,
+  handicapIndexTextSchema,
+  nameSchema,
+  toUserCandidate,
+  type PlayerCandidate,
+} from '@golf/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { useUser } from '../../account/context';
 import { useServices } from '../../services/context';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
@@ -10,7 +17,6 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { PlayerSuggestions } from '../friends/player-suggestions';
-import { useOwnCandidate } from './use-own-candidate';
 
 const guestFormSchema = z.object({ name: nameSchema, handicapIndex: handicapIndexTextSchema });
 
@@ -32,7 +38,7 @@ export function PersonSheet({
   onClose,
 }: PersonSheetProps): ReactNode {
   const { createId } = useServices();
-  const ownCandidate = useOwnCandidate();
+  const ownCandidate = toUserCandidate(useUser());
   const form = useSchemaForm({
     schema: guestFormSchema,
     defaultValues: { name: defaultGuestName, handicapIndex: '' },

@@ -13,6 +13,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../services/context';
 import { getTodayDate } from '../../ui/format-date';
+import { useDiscardConfirmation } from '../../ui/use-discard-confirmation';
 import { CourseStep, type Venue } from './course-step';
 import { GameStep } from './game-step';
 import { listCellValues } from './grid';
@@ -20,7 +21,6 @@ import { PlayersStep } from './players-step';
 import { listReadings, type CardSide } from './read-photo';
 import { createScoreRows, listRowScores, type ScoreRow } from './score-rows';
 import { ScoresStep } from './scores-step';
-import { useDiscardConfirmation } from './use-discard-confirmation';
 
 const STEPS = ['scores', 'course', 'players', 'game'] as const;
 

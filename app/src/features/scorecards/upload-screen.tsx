@@ -1,3 +1,4 @@
+import { toUserCandidate } from '@golf/core';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
@@ -9,11 +10,10 @@ import { usePlayerCandidates } from '../friends/use-player-candidates';
 import type { CardSide } from './read-photo';
 import { ReviewSteps } from './review-steps';
 import { ScanIntroduction, ScanScreen } from './scan-screen';
-import { useOwnCandidate } from './use-own-candidate';
 
 export function UploadScreen(): ReactNode {
   const { isPro } = useUser();
-  const people = [useOwnCandidate(), ...usePlayerCandidates()];
+  const people = [toUserCandidate(useUser()), ...usePlayerCandidates()];
   const [sides, setSides] = useState<CardSide[] | null>(null);
   if (sides) return <ReviewSteps sides={sides} people={people} onDiscard={() => setSides(null)} />;
   if (isPro) return <ScanScreen purpose="round" onDone={setSides} onBack={goBack} />;

@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SLANT, SPACING } from '../../ui/theme';
+import { formatChance, isCupOpen, listForecasts } from './cup-text';
 import { getTeamFill, TeamFill } from './team-fill';
 
 /** Above this many contests the ticks would merge, so the track is drawn plain. */
@@ -35,24 +36,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accent,
   },
 }));
-
-/** Rounding never shows an open cup as 0% or 100%. */
-function formatChance(chance: number): string {
-  if (chance > 0.99) return 'Over 99%';
-  return chance > 0 && chance < 0.01 ? 'Under 1%' : `${Math.round(chance * 100)}%`;
-}
-
-function isCupOpen(cup: Cup): boolean {
-  return cup.winnerId === null && cup.remainingContestCount > 0;
-}
-
-function listForecasts(cup: Cup, { id, chance, projection }: CupTeam): string[] {
-  return [
-    ...(cup.winnerId === id ? ['Winners'] : []),
-    ...(projection ? [`Projected ${formatEventPoints(projection.total)}`] : []),
-    ...(isCupOpen(cup) && chance !== null ? [`${formatChance(chance)} to win`] : []),
-  ];
-}
 
 function TeamScore({ team, edge, isWide }: { team: CupTeam; edge: 'left' | 'right'; isWide: boolean }): ReactNode {
   const styles = useStyles();

@@ -1,14 +1,16 @@
 import type { EventTeam, FeaturedRound, Leaderboard } from '@golf/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
 import { Column, Panel } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { createThemedStyles, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { CupRace } from './cup-race';
+import { findChanceNote } from './cup-text';
 import { MatchLine } from './match-line';
 import { PlayStateTag } from './play-state-tag';
 import { getMemberTableTitle } from './row-text';
@@ -25,17 +27,16 @@ interface RoundMatchesProps extends Pick<LeaderboardViewProps, 'onOpenRound'> {
   teams: readonly EventTeam[];
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  band: { backgroundColor: colors.band, paddingHorizontal: SPACING.md },
+const styles = StyleSheet.create({
+  band: { paddingHorizontal: SPACING.md },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginVertical: -SPACING.sm },
-}));
+});
 
 function RoundMatches({ round, teams, onOpenRound }: RoundMatchesProps): ReactNode {
-  const styles = useStyles();
   const { roundId } = round;
   return (
     <Section title={`${round.label} · ${round.courseName}`} accessory={<PlayStateTag state={round.state} />}>
-      <Panel isPadded style={styles.band}>
+      <Panel isPadded fill="band" style={styles.band}>
         <Column gap="xs">
           {round.matches.map((match) => (
             <MatchLine key={match.id} match={match} teams={teams} />
@@ -56,9 +57,9 @@ function RoundMatches({ round, teams, onOpenRound }: RoundMatchesProps): ReactNo
 
 /** An event's standings in one column. It needs no account, so that spectators can use it too. */
 export function LeaderboardView({ leaderboard, onOpenRound, onOpenRow }: LeaderboardViewProps): ReactNode {
-  const styles = useStyles();
   const { cup, clinchNotes, story, teams, scoringMode, featuredRounds } = leaderboard;
   const [headline, ...storySentences] = story;
+  const chanceNote = findChanceNote(cup);
   const renderRound = (round: FeaturedRound): ReactNode => (
     <RoundMatches key={round.label} round={round} teams={teams} onOpenRound={onOpenRound} />
   );
@@ -68,12 +69,12 @@ export function LeaderboardView({ leaderboard, onOpenRound, onOpenRow }: Leaderb
         <Banner message="Team points start once an organizer has made two teams." />
       )}
       {cup && (
-        <Panel isPadded style={styles.band}>
+        <Panel isPadded fill="band" style={styles.band}>
           <CupRace cup={cup} />
           {clinchNotes.length > 0 && <Text color="onBand">{clinchNotes.join('\n')}</Text>}
-          {cup.hasEvenChanceGames && cup.winnerId === null && cup.unplannedRoundCount === 0 && (
+          {chanceNote !== null && (
             <Text variant="caption" color="onBandMuted">
-              Games other than match play count as an even chance until they end.
+              {chanceNote}
             </Text>
           )}
         </Panel>

@@ -1,4 +1,5 @@
 import type { EventMatch, FeaturedRound, Leaderboard, StandingsRow } from '@golf/core';
+import { findChanceNote } from '../standings/cup-text';
 import { getMemberTableTitle } from '../standings/row-text';
 
 export type BoardPage =
@@ -45,12 +46,17 @@ export function listBoardPages(leaderboard: Leaderboard): BoardPage[] {
   return [...listTablePages('Teams', leaderboard.teamRows), ...memberPages, ...matchPages];
 }
 
-/** The lines that take turns at the foot of the board. */
-export function listCaptions({ clinchNotes, story, scoringMode, featuredRounds }: Leaderboard): string[] {
+function listNewsCaptions({ clinchNotes, story, scoringMode, featuredRounds }: Leaderboard): string[] {
   if (clinchNotes.length > 0) return clinchNotes;
   const liveRaceRounds = featuredRounds.filter((round) => scoringMode === 'pointsRace' && round.state === 'live');
   return [
     ...liveRaceRounds.flatMap(({ label, matches }) => matches.map(({ headline }) => `${label}: ${headline}`)),
     ...story,
   ];
+}
+
+/** The lines that take turns at the foot of the board. */
+export function listCaptions(leaderboard: Leaderboard): string[] {
+  const chanceNote = findChanceNote(leaderboard.cup);
+  return [...listNewsCaptions(leaderboard), ...(chanceNote === null ? [] : [chanceNote])];
 }

@@ -5,16 +5,17 @@ import { z } from 'zod';
 import { useServices } from '../../../services/context';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { EditorScreen } from '../../../ui/editor-screen';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { Panel } from '../../../ui/layout';
 import { LinkSheet } from '../../../ui/link-sheet';
 import { ListRow } from '../../../ui/list-row';
 import { goBack } from '../../../ui/navigation';
 import { Section } from '../../../ui/section';
+import { useAction } from '../../../ui/use-action';
 import { PlayerSuggestions } from '../../friends/player-suggestions';
-import { EditorScreen } from '../editor-screen';
 import { EventGate, type EventProps } from '../event-gate';
-import { useAction, useEventApi } from '../use-event-api';
+import { useEventApi } from '../use-event-api';
 
 const formSchema = z.object({ roster: rosterTextSchema });
 

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../../services/context';
 import { Button } from '../../../ui/button';
 import { showToast } from '../../../ui/toasts';
+import { useAction } from '../../../ui/use-action';
 import type { EventProps } from '../event-gate';
-import { useAction, useEventApi } from '../use-event-api';
+import { useEventApi } from '../use-event-api';
 
 /** Shares out all members by handicap. An event without teams gets two. */
 export function BalanceTeamsButton({ event }: EventProps): ReactNode {

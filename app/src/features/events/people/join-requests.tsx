@@ -7,8 +7,9 @@ import { Panel, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { SPACING } from '../../../ui/theme';
+import { useAction } from '../../../ui/use-action';
 import type { EventProps } from '../event-gate';
-import { useAction, useEventApi } from '../use-event-api';
+import { useEventApi } from '../use-event-api';
 
 const styles = StyleSheet.create({ actions: { padding: SPACING.sm } });
 
@@ -46,10 +47,10 @@ function JoinRequestCard({ event, request }: EventProps & { request: JoinRequest
   );
 }
 
-export function JoinRequests({ event }: EventProps): ReactNode {
+export function JoinRequests({ event, title = 'Asking to join' }: EventProps & { title?: string }): ReactNode {
   if (event.joinRequests.length === 0) return null;
   return (
-    <Section title="Asking to join">
+    <Section title={title}>
       {event.joinRequests.map((request) => (
         <JoinRequestCard key={request.id} event={event} request={request} />
       ))}

@@ -14,10 +14,11 @@ import { ChoiceGroup } from '../../../ui/choice-group';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { HandicapField } from '../../../ui/handicap-field';
 import { ConfirmSheet, Sheet } from '../../../ui/sheet';
+import { useAction } from '../../../ui/use-action';
 import { RuleChoice } from '../../setup/rule-choice';
 import type { EventProps } from '../event-gate';
 import { getEventQueryKey } from '../use-event';
-import { useAction, useEventApi } from '../use-event-api';
+import { useEventApi } from '../use-event-api';
 
 const formSchema = z.object({ name: nameSchema, handicapIndex: handicapIndexTextSchema });
 
@@ -132,7 +133,7 @@ export function MemberSheet({ event, member, onClose }: MemberSheetProps): React
         />
       )}
       {member.role !== 'owner' && member.userId !== userId && (
-        <Button label="Remove from event" variant="plain" onPress={() => setIsRemoving(true)} />
+        <Button label="Remove from event" variant="plainDanger" onPress={() => setIsRemoving(true)} />
       )}
     </Sheet>
   );

@@ -17,8 +17,9 @@ import { Section } from '../../../ui/section';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toasts';
+import { useAction } from '../../../ui/use-action';
 import type { EventProps } from '../event-gate';
-import { useAction, useEventApi } from '../use-event-api';
+import { useEventApi } from '../use-event-api';
 import { TeamColorPicker } from './team-color-picker';
 
 const formSchema = eventTeamSchema.pick({ name: true });
@@ -95,7 +96,7 @@ export function TeamSheet({ event, teamId, onClose }: TeamSheetProps): ReactNode
           })}
         </Panel>
       </Section>
-      {team && <Button label="Remove team" variant="plain" onPress={() => runAction(() => removeTeam(team))} />}
+      {team && <Button label="Remove team" variant="plainDanger" onPress={() => runAction(() => removeTeam(team))} />}
     </Sheet>
   );
 }

@@ -8,14 +8,14 @@ import {
   type Matchup,
 } from '@golf/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SlantedFill } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
 import type { PlanProps } from '../event-gate';
 import { findTeamFill } from '../team-mark';
 import { describeSubstitution } from './planned-player-row';
+import { TeeSheetCell } from './tee-sheet-cell';
 
 /** What a tap on the tee sheet opens. */
 export interface TeeSheetActions {
@@ -32,13 +32,6 @@ interface MatchupCardProps extends PlanProps {
   actions?: TeeSheetActions;
 }
 
-interface CellProps {
-  label?: string;
-  style: StyleProp<ViewStyle>;
-  onPress?(): void;
-  children: ReactNode;
-}
-
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.xxs },
   sides: { flexDirection: 'row', alignItems: 'center' },
@@ -51,16 +44,6 @@ const styles = StyleSheet.create({
   versus: { width: 30, height: 34, alignItems: 'center' },
   note: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 });
-
-/** A control when `onPress` is set, and plain content otherwise. */
-export function TeeSheetCell({ label, style, onPress, children }: CellProps): ReactNode {
-  if (!onPress) return <View style={style}>{children}</View>;
-  return (
-    <Touchable aria-label={label} style={style} onPress={onPress}>
-      {children}
-    </Touchable>
-  );
-}
 
 function findMatchupNote({ event, plan, matchup }: MatchupCardProps): string | null {
   if (event.scoringMode === 'teamMatch' && !isTeamMatchup(event, matchup))

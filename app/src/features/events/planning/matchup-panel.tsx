@@ -7,41 +7,25 @@ import {
 } from '@golf/core';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { BandFigure } from '../../../ui/band-figure';
 import { Button } from '../../../ui/button';
-import { Column, Panel, Row } from '../../../ui/layout';
+import { Panel, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { createThemedStyles } from '../../../ui/theme';
 import type { EventProps } from '../event-gate';
 import { usePlanEditor } from './use-plan-editor';
 
-const useStyles = createThemedStyles((colors) => ({
-  panel: { backgroundColor: colors.bandRaised },
-  figures: { alignItems: 'flex-start' },
-}));
-
-function Figure({ label, value }: { label: string; value: string | number }): ReactNode {
-  return (
-    <Column gap="xxs" isFlexible accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="display" color="onBand">
-        {value}
-      </Text>
-      <Text variant="label" color="onBandMuted">
-        {label}
-      </Text>
-    </Column>
-  );
-}
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });
 
 /** The figures of the whole event's matchups. `children` go under them. */
 export function MatchupFiguresPanel({ event, children }: EventProps & { children?: ReactNode }): ReactNode {
-  const styles = useStyles();
   const { repeatedPartnerCount, repeatedOpponentCount, maxMeetingCount, handicapGap } = useMemo(
     () => measureMatchups(event),
     [event],
   );
   const meetingText = `Nobody faces the same opponent more than ${['once', 'twice'][maxMeetingCount - 1] ?? `${maxMeetingCount} times`}.`;
   return (
-    <Panel isPadded style={styles.panel}>
+    <Panel isPadded fill="bandRaised">
       <Text variant="label" color="accent" role="heading" aria-level={2}>
         Matchups across the {event.type}
       </Text>
@@ -53,9 +37,9 @@ export function MatchupFiguresPanel({ event, children }: EventProps & { children
       ) : (
         <>
           <Row style={styles.figures}>
-            {handicapGap && <Figure label="Repeated partners" value={repeatedPartnerCount} />}
-            <Figure label="Repeated opponents" value={repeatedOpponentCount} />
-            {handicapGap && <Figure label="Average index gap" value={handicapGap.mean.toFixed(1)} />}
+            {handicapGap && <BandFigure label="Repeated partners" value={repeatedPartnerCount} />}
+            <BandFigure label="Repeated opponents" value={repeatedOpponentCount} />
+            {handicapGap && <BandFigure label="Average index gap" value={handicapGap.mean.toFixed(1)} />}
           </Row>
           <Text variant="caption" color="onBandMuted">
             {meetingText}

@@ -15,8 +15,8 @@ import { useServices } from '../../../services/context';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { ChoiceGroup } from '../../../ui/choice-group';
-import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { Tag } from '../../../ui/tag';
 import { TeamMark } from '../team-mark';
@@ -78,7 +78,7 @@ export function MatchupSheet({
               <Button
                 label="Remove"
                 accessibilityLabel="Remove match"
-                variant="secondary"
+                variant="plainDanger"
                 onPress={() => onSave(removeMatchup(plan, matchupId, createId), 'Match removed')}
               />
             )}

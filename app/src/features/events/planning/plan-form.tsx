@@ -6,6 +6,7 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { ChoiceGroup } from '../../../ui/choice-group';
 import { DateField, TimeField } from '../../../ui/date-field';
+import { EditorScreen } from '../../../ui/editor-screen';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { formatDate } from '../../../ui/format-date';
 import { Panel } from '../../../ui/layout';
@@ -14,7 +15,6 @@ import { Section } from '../../../ui/section';
 import { CoursePickerScreen } from '../../courses/course-picker-screen';
 import { HolesPicker } from '../../setup/holes-picker';
 import { NumberStepper } from '../../setup/number-stepper';
-import { EditorScreen } from '../editor-screen';
 import type { EventProps } from '../event-gate';
 import { GameFields, type DetailsFieldProps } from './game-fields';
 

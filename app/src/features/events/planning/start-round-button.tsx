@@ -15,9 +15,9 @@ import { useAccount } from '../../../account/context';
 import { Button } from '../../../ui/button';
 import { formatDate, getTodayDate } from '../../../ui/format-date';
 import { ConfirmSheet } from '../../../ui/sheet';
+import { useAction } from '../../../ui/use-action';
 import { getRoundPath } from '../../rounds/round-paths';
 import type { PlanProps } from '../event-gate';
-import { useAction } from '../use-event-api';
 
 function canScoreRound(event: GolfEvent, plan: PlannedRound, userId: string): boolean {
   return isOrganizer(findUserMember(event, userId)) || findPlannedPlayerId(event, plan, userId) !== undefined;

@@ -17,8 +17,9 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import type { PlanProps } from '../event-gate';
-import { MatchupCard, TeeSheetCell, type TeeSheetActions } from './matchup-card';
+import { MatchupCard, type TeeSheetActions } from './matchup-card';
 import { PlannedPlayerRow } from './planned-player-row';
+import { TeeSheetCell } from './tee-sheet-cell';
 
 interface TeeSheetProps extends PlanProps {
   /** Omit for a read-only sheet. */

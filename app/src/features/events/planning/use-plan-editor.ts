@@ -1,7 +1,8 @@
 import { generateMatchups, type GolfEvent, type RoundPlan } from '@golf/core';
 import { useServices } from '../../../services/context';
 import { showToast } from '../../../ui/toasts';
-import { useAction, useEventApi } from '../use-event-api';
+import { useAction } from '../../../ui/use-action';
+import { useEventApi } from '../use-event-api';
 
 const SEED_RANGE = 2 ** 31;
 

@@ -45,7 +45,7 @@ function describeSpending(book: ExpenseBook, settlement: CurrencySettlement, mem
 }
 
 /** Debts extend left of the axis and credits right of it. */
-export function BalanceChart({ book, settlement }: { book: ExpenseBook; settlement: CurrencySettlement }): ReactNode {
+export function MemberBalances({ book, settlement }: { book: ExpenseBook; settlement: CurrencySettlement }): ReactNode {
   const styles = useStyles();
   const balances = Object.entries(settlement.balances).sort(([, left], [, right]) => right - left);
   const maxMagnitude = Math.max(1, ...balances.map(([, balanceMinor]) => Math.abs(balanceMinor)));

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ConfirmSheet } from '../../ui/sheet';
+import { ConfirmSheet } from './sheet';
 
 interface DiscardConfirmation {
   /** Calls `onDiscard`, after asking when there is unsaved input. */
@@ -20,7 +20,7 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean, onDiscard: () =
     requestDiscard: () => (hasUnsavedInput ? setIsAsking(true) : onDiscard()),
     discardSheet: isAsking && (
       <ConfirmSheet
-        title="Discard this card?"
+        title="Discard your changes?"
         message="What you entered hasn’t been saved."
         confirmLabel="Discard"
         onConfirm={onDiscard}
