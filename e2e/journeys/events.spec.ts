@@ -5,6 +5,7 @@ import {
   EVENT_SETTINGS,
   fetchEvent,
   planRound,
+  startPlannedRound,
 } from '../../server/test/support/events';
 import { makeFriends } from '../../server/test/support/friends';
 import {
@@ -108,4 +109,38 @@ test('saving the editor keeps what another organizer changed meanwhile', async (
   await captureScreen(page, 'event-editor');
   await tapButton(page, 'Save event');
   await expect.poll(() => fetchEvent(alex, event)).toMatchObject({ name: 'Autumn Trip', winPts: 3 });
+});
+
+test('an organizer approves a request from the Friends tab', async ({ openPhone, server }) => {
+  const { alex, event } = await createPlannedEvent(server);
+  const jo = await createAccount(server, 'Jo Marsh');
+  await makeFriends(alex, jo);
+  await jo.post(`/events/${event.id}/requests`);
+  const page = await openPhone(alex, '/friends');
+
+  await tapButton(page, 'Approve Jo Marsh');
+
+  await expect(page.getByRole('heading', { name: 'Asking to join Spring Trip' })).toBeHidden();
+  expect((await fetchEvent(alex, event)).members.map(({ name }) => name)).toContain('Jo Marsh');
+});
+
+test('a member who is not in a round opens it with no scoring controls', async ({ openPhone, server }) => {
+  const { alex, sam, event } = await createPlannedEvent(server);
+  const jo = await createAccount(server, 'Jo');
+  const round = await startPlannedRound(sam, await addMembers(alex, event, [jo]));
+
+  const page = await openPhone(jo, `/round/${round.id}/score`);
+
+  await expect(page.getByRole('heading', { name: 'Scorecard' })).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+});
+
+test('an organizer who is not in a round can score it', async ({ openPhone, server }) => {
+  const { alex, sam, event } = await createPlannedEvent(server);
+  const round = await startPlannedRound(sam, event);
+  const page = await openPhone(alex, `/round/${round.id}/score`);
+
+  await enterHole(page, 1, { Sam: 3, Kit: 5 });
+
+  await expect(getMatchStatus(page)).toHaveText('Sam 1 UP thru 1');
 });

@@ -17,16 +17,16 @@ test.beforeEach(async ({ server }) => {
 test('two players become friends', async ({ openPhone }) => {
   const alexPage = await openPhone(alex);
   await befriendThroughScreens(alexPage, alex, await openPhone(sam), sam);
-  await expect(alexPage.getByRole('button', { name: `Sam, @${sam.username} · Index 0.0` })).toBeVisible();
+  await expect(alexPage.getByRole('button', { name: `Sam @${sam.username} · Index 0.0` })).toBeVisible();
 });
 
 test('friends are listed offline', async ({ openPhone }) => {
   await makeFriends(alex, sam);
   const page = await openPhone(alex, '/friends');
-  await page.getByRole('button', { name: /^Sam, / }).waitFor();
+  await page.getByRole('button', { name: /^Sam @/ }).waitFor();
   await enableAirplaneMode(page);
   await page.reload();
-  await expect(page.getByRole('button', { name: /^Sam, / })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Sam @/ })).toBeVisible();
 });
 
 test('a block is undone from the Friends tab', async ({ openPhone }) => {

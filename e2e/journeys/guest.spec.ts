@@ -78,7 +78,7 @@ test('journey: guest', async ({ openPhone, server }) => {
   await test.step('the host has a friend in place of the guest', async () => {
     await hostPage.goto('/');
     await openTab(hostPage, 'Friends');
-    await expect(hostPage.getByRole('button', { name: /^Patricia, / })).toBeVisible();
+    await expect(hostPage.getByRole('button', { name: /^Patricia @/ })).toBeVisible();
     await expect(hostPage.getByRole('heading', { name: 'Past guests' })).toBeHidden();
   });
 

@@ -5,10 +5,9 @@ import { makeFriends } from '../../server/test/support/friends';
 import { fetchSnapshot } from '../../server/test/support/rounds';
 import { captureScreen, fillField, getVisibleText, openTab, tapButton } from '../support/actions';
 import { getChromiumLaunchOptions } from '../support/chromium';
-import { choosePhoto, tapKeys } from '../support/course-actions';
+import { chooseBlankPhoto, choosePhoto, READING_TIMEOUT, tapKeys } from '../support/course-actions';
 import { expect, test } from '../support/fixtures';
-
-const READING_TIMEOUT = { timeout: 150_000 };
+import { expectPoints, saveMatch, selectChoice } from '../support/round-actions';
 
 // Chromium's synthetic camera, which a context may use only when it is granted the permission.
 test.use({
@@ -150,4 +149,40 @@ test('without a subscription, Upload scorecard leads to the Paywall', async ({ s
   const page = await openPhone(await createAccount(server, 'Alex'), '/upload');
   await tapButton(page, 'Unlock with Pro');
   await expect(page).toHaveURL(/\/paywall$/);
+});
+
+test('an uploaded Wolf card asks for each hole’s pick, then gives the result', async ({ server, openPhone }) => {
+  const names = ['Alex', 'Bo', 'Cy'];
+  const page = await openPhone(await createAccount(server, 'Alex', { isPro: true }), '/upload');
+  await chooseBlankPhoto(page);
+  for (const [rowIndex, gross] of [4, 5, 5].entries()) {
+    await tapButton(page, `Row ${rowIndex + 1}, hole 1: empty`);
+    await tapKeys(page, Array(9).fill(gross));
+  }
+  await tapButton(page, 'Hide the keypad');
+  await tapButton(page, 'Next: course');
+  await tapButton(page, /^Find the course/);
+  await tapButton(page, /^Gorse Point/);
+  await tapButton(page, 'Next: players');
+  await tapButton(page, /^Who is Row 1/);
+  await tapButton(page, /^That’s me/);
+  for (const rowNumber of [2, 3]) {
+    await tapButton(page, new RegExp(`^Who is Row ${rowNumber}`));
+    await fillField(page, 'Name', names[rowNumber - 1]);
+    await fillField(page, 'Handicap index', '0');
+    await tapButton(page, 'Add guest');
+  }
+  await tapButton(page, 'Next: game');
+  await tapButton(page, /^Skins/);
+  await tapButton(page, /^Change game/);
+  await tapButton(page.getByRole('dialog'), /^Wolf/);
+  await saveMatch(page);
+  await tapButton(page, 'Next: the wolf’s picks');
+
+  for (let hole = 1; hole <= 9; hole++)
+    await selectChoice(page, `${names[(hole - 1) % names.length]}’s pick on hole ${hole}`, 'Alone');
+  await tapButton(page, 'See result');
+
+  // Alex earns 12 and the others 3 each, and every pair settles its difference.
+  await expectPoints(page, { Alex: '+18', Bo: '−9', Cy: '−9' });
 });

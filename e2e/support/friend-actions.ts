@@ -26,5 +26,5 @@ export async function befriendThroughScreens(firstPage, firstAccount, secondPage
 /** Goes from any tab to the screen of a friend or guest. */
 export async function openPerson(page, name) {
   await openTab(page, 'Friends');
-  await tapButton(page, new RegExp(`^${name}, `));
+  await tapButton(page, new RegExp(`^${name} (@|Guest)`));
 }

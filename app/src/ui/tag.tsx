@@ -8,6 +8,7 @@ const TONES = {
   neutral: ['surfaceMuted', 'text'],
   accent: ['accent', 'onAccent'],
   band: ['bandRaised', 'onBand'],
+  level: ['level', 'onSide'],
   sideA: ['sideA', 'onSide'],
   sideB: ['sideB', 'onSide'],
 } satisfies Record<string, [background: ColorName, foreground: ColorName]>;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TYPOGRAPHY, useColors, type ColorName } from './theme';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
@@ -10,11 +10,18 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
+const MAX_DISPLAY_LENGTH = 30;
+
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   centered: { textAlign: 'center' },
 });
+
+/** A long headline is set smaller, so that it takes about the same room as a short one. */
+export function getHeadlineVariant(headline: string): TextVariant {
+  return headline.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
+}
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactNode {
   const colors = useColors();

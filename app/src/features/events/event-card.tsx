@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
-import { Text } from '../../ui/text';
+import { getHeadlineVariant, Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { EVENT_TYPE_NAMES, formatDateRange } from './event-text';
@@ -30,7 +30,7 @@ function describeProgress({ roundCount, finalRoundCount, type }: EventSummary): 
 
 function StatusTag({ summary }: { summary: EventSummary }): ReactNode {
   if (summary.liveRoundCount > 0) return <Tag label="Live" tone="accent" />;
-  return <Tag label={summary.isFinished ? 'Final' : EVENT_TYPE_NAMES[summary.type]} />;
+  return <Tag label={summary.isFinished ? 'Final' : EVENT_TYPE_NAMES[summary.type]} tone="level" />;
 }
 
 export function EventCard({ summary, isJoined, children }: EventCardProps): ReactNode {
@@ -45,7 +45,7 @@ export function EventCard({ summary, isJoined, children }: EventCardProps): Reac
         </Column>
         <StatusTag summary={summary} />
       </Row>
-      <Text variant="display" color="onBand" numberOfLines={2}>
+      <Text variant={getHeadlineVariant(summary.name)} color="onBand" numberOfLines={3}>
         {summary.name}
       </Text>
       <ProgressStrip {...summary} />

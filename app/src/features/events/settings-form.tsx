@@ -16,8 +16,8 @@ import { EditorScreen } from '../../ui/editor-screen';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { Column, Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { RuleChoice } from '../../ui/rule-choice';
 import { Section } from '../../ui/section';
-import { RuleChoice } from '../setup/rule-choice';
 
 const pointsTextSchema = createDecimalTextSchema('Enter a number, like 1 or 0.5.');
 

@@ -33,7 +33,10 @@ export function UpcomingEvents(): ReactNode {
   const today = getTodayDate();
   const summaries = (useEventList().data?.events ?? [])
     .filter((summary) => !summary.isFinished && (summary.liveRoundCount > 0 || (summary.lastDate ?? today) >= today))
-    .sort((left, right) => (left.firstDate ?? today).localeCompare(right.firstDate ?? today));
+    .sort(
+      (left, right) =>
+        right.liveRoundCount - left.liveRoundCount || (left.firstDate ?? today).localeCompare(right.firstDate ?? today),
+    );
   if (summaries.length === 0) return null;
   return (
     <Section title="Upcoming events">

@@ -6,10 +6,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState, QueryView } from '../../ui/states';
 import { SPACING } from '../../ui/theme';
+import { AllJoinRequests } from '../events/people/all-join-requests';
 import { PersonRow } from './person-row';
 import { usePeople } from './use-people';
 
@@ -25,8 +27,8 @@ const SECTIONS: { group: Relationship | 'guest'; title: string }[] = [
 type ListItem = Person | { type: 'heading'; id: string; title: string };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  banner: { paddingTop: SPACING.lg },
+  content: { padding: SPACING.lg },
+
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });
 
@@ -62,18 +64,21 @@ export function FriendsScreen(): ReactNode {
         getItemType={(item) => item.type}
         renderItem={renderListItem}
         ListHeaderComponent={
-          <QueryView query={query}>
-            {(people) =>
-              people.length === 0 && (
-                <EmptyState
-                  title="No friends yet"
-                  message="Add the people you play. They join your rounds in one tap, and every match goes on the record."
-                />
-              )
-            }
-          </QueryView>
+          <Column gap="lg">
+            <AllJoinRequests />
+            <QueryView query={query}>
+              {(people) =>
+                people.length === 0 && (
+                  <EmptyState
+                    title="No friends yet"
+                    message="Add the people you play. They join your rounds in one tap, and every match goes on the record."
+                  />
+                )
+              }
+            </QueryView>
+          </Column>
         }
-        ListHeaderComponentStyle={query.isError ? styles.banner : undefined}
+
         onRefresh={() => void query.refetch()}
         refreshing={false}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -36,17 +36,13 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
   const hasActions = person.type === 'account' && person.relationship !== 'friend';
   return (
     <Row gap="xs" isWrapping style={styles.row}>
-      <Touchable
-        aria-label={`${person.name}, ${describePerson(person)}`}
-        onPress={() => router.push(`/friend/${person.id}`)}
-        style={styles.link}
-      >
+      <Touchable onPress={() => router.push(`/friend/${person.id}`)} style={styles.link}>
         <Avatar name={person.name} color={person.type === 'account' ? 'sideB' : 'level'} />
         <Column gap="xxs" isFlexible>
           <Text variant="bodyStrong" numberOfLines={2}>
             {person.name}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
             {describePerson(person)}
           </Text>
         </Column>

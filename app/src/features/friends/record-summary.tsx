@@ -6,7 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { countMatches } from '../rivalries/outcomes';
+import { countMatches, describeRecord } from '../rivalries/outcomes';
 import { RecordBar } from '../rivalries/record-bar';
 import { useRivalry } from '../rivalries/use-rivalry';
 
@@ -17,7 +17,7 @@ export function RecordSummary({ opponentId }: { opponentId: string }): ReactNode
   const record = useRivalry(opponentId).data?.record;
   if (!record || countMatches(record) === 0) return <Icon glyph={ChevronRight} color="textMuted" size={18} />;
   return (
-    <Column gap="xxs" style={styles.summary}>
+    <Column accessible role="img" aria-label={`You ${describeRecord(record)}`} gap="xxs" style={styles.summary}>
       <Text variant="figure" isCentered>
         {formatWinRecord(record)}
       </Text>

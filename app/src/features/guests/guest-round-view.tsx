@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NetworkError } from '../../api/errors';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { formatDate } from '../../ui/format-date';
+import { HeaderMenu } from '../../ui/header-menu';
 import { Row } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
 import { SPACING } from '../../ui/theme';
 import { showError } from '../../ui/toasts';
@@ -29,26 +27,20 @@ interface GuestMenuProps {
 const styles = StyleSheet.create({ badge: { marginRight: SPACING.md } });
 
 function GuestMenu({ guestName = 'a guest', onShowResult, onClaim }: GuestMenuProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const handleClaim = (): void => {
-    setIsOpen(false);
-    onClaim();
-  };
   return (
-    <>
-      <IconButton icon={Ellipsis} label="Guest menu" color="onBand" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={`Scoring as ${guestName}`} isFlush onClose={() => setIsOpen(false)}>
-          <ListRow icon={Trophy} title="Matches and points" onPress={onShowResult} />
-          <ListRow
-            icon={UserPlus}
-            title="Keep my results"
-            subtitle="Sign up or sign in to claim them. It’s free."
-            onPress={handleClaim}
-          />
-        </Sheet>
-      )}
-    </>
+    <HeaderMenu
+      label="Guest menu"
+      title={`Scoring as ${guestName}`}
+      items={[
+        { icon: Trophy, title: 'Matches and points', onSelect: onShowResult },
+        {
+          icon: UserPlus,
+          title: 'Keep my results',
+          subtitle: 'Sign up or sign in to claim them. It’s free.',
+          onSelect: onClaim,
+        },
+      ]}
+    />
   );
 }
 

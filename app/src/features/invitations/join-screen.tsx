@@ -14,7 +14,7 @@ import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { QueryView } from '../../ui/states';
-import { Text } from '../../ui/text';
+import { getHeadlineVariant, Text } from '../../ui/text';
 import { showError } from '../../ui/toasts';
 import { addToRoundList } from '../rounds/round-list-cache';
 
@@ -47,7 +47,7 @@ export function JoinScreen(): ReactNode {
               <Text variant="label" color="textMuted">
                 {formatDate(date)}
               </Text>
-              <Text variant="display">{courseName}</Text>
+              <Text variant={getHeadlineVariant(courseName)}>{courseName}</Text>
               <Text color="textMuted">With {joinNames(players.map((player) => player.name))}</Text>
             </Column>
             <Section title="Join the round">

@@ -13,8 +13,7 @@ import { Banner } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { getHeadlineVariant, Text } from '../../ui/text';
 import { RoundScorecard } from '../scorecard/round-scorecard';
 import { MatchRow } from '../scoring/match-banner';
 import { createMatchStatus } from '../scoring/match-status';
@@ -37,8 +36,9 @@ interface RoundReportProps {
 }
 
 function WinnerPanel({ round, result }: RoundReportProps): ReactNode {
+  const headline = describeRoundWinner(round, result);
   return (
-    <Panel isPadded style={{ backgroundColor: useColors().bandRaised }}>
+    <Panel isPadded fill="bandRaised">
       <Column gap="xs">
         <Row>
           <Icon glyph={Trophy} color="accent" />
@@ -46,8 +46,8 @@ function WinnerPanel({ round, result }: RoundReportProps): ReactNode {
             Across {result.matches.length} games
           </Text>
         </Row>
-        <Text variant="display" color="onBand" role="heading" aria-level={2}>
-          {describeRoundWinner(round, result)}
+        <Text variant={getHeadlineVariant(headline)} color="onBand" role="heading" aria-level={2}>
+          {headline}
         </Text>
       </Column>
     </Panel>

@@ -2,11 +2,11 @@ import { getPlayerNames, joinNames, rankRoundPoints, scoreRound, type Ending, ty
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
+import { RuleChoice } from '../../ui/rule-choice';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { PointsFigure } from '../result/points-table';
-import { RuleChoice } from '../setup/rule-choice';
 
 interface EndRoundSheetProps {
   round: Round;

@@ -6,8 +6,8 @@ import { useAccount } from '../../account/context';
 import { formatDate } from '../../ui/format-date';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Tag, type TagTone } from '../../ui/tag';
-import { Text } from '../../ui/text';
-import { SPACING, useColors } from '../../ui/theme';
+import { getHeadlineVariant, Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { getRoundPath } from './round-paths';
 import { getSideFill, getSideTextColor } from './side-colors';
@@ -23,28 +23,37 @@ const styles = StyleSheet.create({
   action: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });
 
+/** Keeps a status such as "2 UP thru 13" on one line. */
+function joinStatusWords(headline: string): string {
+  return headline.replace(/(\d+ UP )?thru \d+/, (status) => status.replaceAll(' ', '\u00a0'));
+}
+
 export function RoundStatusTag({ status }: { status: RoundStatus }): ReactNode {
   return <Tag {...STATUS_TAGS[status]} />;
 }
 
 /** A live round is filled with the leading side's colour. `action` is a button under the summary. */
 export function RoundCard({ summary, action }: { summary: RoundSummary; action?: ReactNode }): ReactNode {
-  const colors = useColors();
   const { userId } = useAccount();
   const myPlayerId = summary.players.find((player) => player.userId === userId)?.id ?? '';
   const myMatches = summary.matches.filter((match) => match.playerIds.includes(myPlayerId));
   const mainMatch = myMatches[0] ?? summary.matches[0];
   const myPoints = summary.points[myPlayerId];
-  const playerNames = joinNames(summary.players.map((player) => player.name));
+  const isInMainMatch = ({ id }: { id: string }): boolean => mainMatch?.playerIds.includes(id) ?? false;
+  const players = [...summary.players].sort(
+    (left, right) => Number(isInMainMatch(right)) - Number(isInMainMatch(left)),
+  );
+  const playerNames = joinNames(players.map((player) => player.name));
   // A player with one match in a large round cares about that match, not about who won the most points.
   const overallHeadline = myMatches.length > 1 ? summary.overallHeadline : null;
   const leadingSide = overallHeadline ? null : (mainMatch?.leadingSide ?? null);
   const isLive = summary.status === 'live';
   const detailColor = isLive ? 'onSide' : 'textMuted';
-  const gamesText = summary.matches.length > 1 ? formatCount(summary.matches.length, 'game') : mainMatch?.title;
+  const gamesText = myMatches.length > 1 ? formatCount(myMatches.length, 'game') : mainMatch?.title;
+  const headline = overallHeadline ?? mainMatch?.headline ?? formatCount(summary.holeCount, 'hole');
 
   return (
-    <Panel style={isLive && { backgroundColor: colors[getSideFill(leadingSide)] }}>
+    <Panel fill={isLive ? getSideFill(leadingSide) : 'surface'}>
       <Touchable role="link" onPress={() => router.push(getRoundPath(summary.id, summary.status))} style={styles.body}>
         <Row>
           <Column isFlexible>
@@ -57,11 +66,10 @@ export function RoundCard({ summary, action }: { summary: RoundSummary; action?:
         <Row>
           <Column isFlexible>
             <Text
-              variant={isLive ? 'display' : 'title'}
+              variant={isLive ? getHeadlineVariant(headline) : 'title'}
               color={isLive ? 'onSide' : getSideTextColor(leadingSide)}
-              numberOfLines={3}
             >
-              {overallHeadline ?? mainMatch?.headline ?? formatCount(summary.holeCount, 'hole')}
+              {joinStatusWords(headline)}
             </Text>
           </Column>
           {summary.status === 'final' && mainMatch && myPoints !== undefined && (

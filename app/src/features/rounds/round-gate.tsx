@@ -1,4 +1,4 @@
-import type { Round, RoundResult } from '@golf/core';
+import { findUserPlayer, type Round, type RoundResult } from '@golf/core';
 import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { goBack, goHome } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
+import { OrganizerGate } from './organizer-gate';
 import { SyncNotices } from './sync-notices';
 import { useLiveRound } from './use-live-round';
 
@@ -58,10 +59,19 @@ export const LiveRoundGate = observer(function LiveRoundGate({
 /** Opens the signed-in account's round named by the route's `id`. */
 export function RoundGate({ children }: Pick<LiveRoundGateProps, 'children'>): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { rounds, token } = useAccount();
+  const { rounds, token, userId } = useAccount();
+  const renderRound = (openRound: OpenRound): ReactNode => {
+    const { round } = openRound;
+    if (round.eventId === null || round.ownerId === userId || findUserPlayer(round, userId)) return children(openRound);
+    return (
+      <OrganizerGate eventId={round.eventId} roundId={id}>
+        {children(openRound)}
+      </OrganizerGate>
+    );
+  };
   return (
     <LiveRoundGate key={id} syncedRound={rounds.getRound(id)} channelName={`round:${id}`} token={token}>
-      {children}
+      {renderRound}
     </LiveRoundGate>
   );
 }

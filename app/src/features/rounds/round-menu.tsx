@@ -1,6 +1,5 @@
 import type { Ending } from '@golf/core';
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -14,10 +13,8 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../account/context';
 import type { SyncedRound } from '../../sync/synced-round';
-import { IconButton } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
+import { HeaderMenu } from '../../ui/header-menu';
 import { goHome } from '../../ui/navigation';
-import { ConfirmSheet, Sheet } from '../../ui/sheet';
 import { showError, showToast } from '../../ui/toasts';
 import { GuestLinksSheet } from '../guests/guest-links-sheet';
 import { EndRoundSheet } from './end-round-sheet';
@@ -26,7 +23,7 @@ import { getRoundPath } from './round-paths';
 import { usePlayAgainMutation } from './use-play-again';
 import { useDeleteRoundMutation, useRoundVisibilityMutation } from './use-round-actions';
 
-type OpenSheet = 'menu' | 'invitation' | 'guestLinks' | 'followCode' | 'end' | 'delete' | null;
+type OpenSheet = 'invitation' | 'guestLinks' | 'followCode' | 'end' | null;
 
 export const RoundMenu = observer(function RoundMenu({ syncedRound }: { syncedRound: SyncedRound }): ReactNode {
   const { userId } = useAccount();
@@ -36,14 +33,10 @@ export const RoundMenu = observer(function RoundMenu({ syncedRound }: { syncedRo
   const playAgainMutation = usePlayAgainMutation(syncedRound.id);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const editRound = (): void => {
-    closeSheet();
-    router.push(`/round/${syncedRound.id}/edit`);
-  };
-  const playAgain = (): void => {
-    closeSheet();
-    playAgainMutation.mutate();
-  };
+  const { id, round, result } = syncedRound;
+  const hasLinks = syncedRound.snapshot?.followCode !== null;
+  const hasGuests = round?.players.some((player) => player.userId === null) ?? false;
+
   const setEnding = (ending: Ending | null): void => {
     closeSheet();
     syncedRound
@@ -54,86 +47,74 @@ export const RoundMenu = observer(function RoundMenu({ syncedRound }: { syncedRo
     goHome();
     showToast('Round hidden. Find it again under Profile.', () => visibilityMutation.mutate({ isHidden: false }));
   };
-  const hideRound = (): void => {
-    closeSheet();
-    visibilityMutation.mutate({ isHidden: true }, { onSuccess: handleHidden });
-  };
 
   return (
     <>
-      <IconButton icon={Ellipsis} label="Round menu" color="onBand" onPress={() => setOpenSheet('menu')} />
-      {openSheet === 'menu' && (
-        <Sheet title="This round" isFlush onClose={closeSheet}>
-          {syncedRound.result?.status === 'final' && (
-            <ListRow icon={RotateCw} title="Play again" subtitle="Same people, course and games" onPress={playAgain} />
-          )}
-          {syncedRound.round?.isStarted && (
-            <ListRow
-              icon={Pencil}
-              title="Edit round"
-              subtitle="Players, handicaps, matches and holes"
-              onPress={editRound}
-            />
-          )}
-          {syncedRound.result?.status === 'live' && (
-            <ListRow
-              icon={Flag}
-              title="End early"
-              subtitle="Settle as it stands, or void what is open"
-              onPress={() => setOpenSheet('end')}
-            />
-          )}
-          {syncedRound.round?.ending && (
-            <ListRow
-              icon={Undo2}
-              title="Reopen round"
-              subtitle="Play on from where it ended"
-              onPress={() => setEnding(null)}
-            />
-          )}
-          {syncedRound.snapshot?.followCode !== null && (
-            <>
-              <ListRow icon={UserPlus} title="Invite players" onPress={() => setOpenSheet('invitation')} />
-              {syncedRound.round?.players.some((player) => player.userId === null) && (
-                <ListRow
-                  icon={QrCode}
-                  title="Guest links"
-                  subtitle="Let a guest keep score, with no account"
-                  onPress={() => setOpenSheet('guestLinks')}
-                />
-              )}
-              <ListRow
-                icon={Radio}
-                title="Follow code"
-                subtitle="Let anyone watch live"
-                onPress={() => setOpenSheet('followCode')}
-              />
-            </>
-          )}
-          <ListRow icon={EyeOff} title="Hide round" subtitle="From your lists only" onPress={hideRound} />
-          {syncedRound.round?.ownerId === userId && (
-            <ListRow icon={Trash} title="Delete round" isDestructive onPress={() => setOpenSheet('delete')} />
-          )}
-        </Sheet>
-      )}
+      <HeaderMenu
+        label="Round menu"
+        title="This round"
+        items={[
+          result?.status === 'final' && {
+            icon: RotateCw,
+            title: 'Play again',
+            subtitle: 'Same people, course and games',
+            onSelect: playAgainMutation.mutate,
+          },
+          round?.isStarted === true && {
+            icon: Pencil,
+            title: 'Edit round',
+            subtitle: 'Players, handicaps, matches and holes',
+            onSelect: () => router.push(`/round/${id}/edit`),
+          },
+          result?.status === 'live' && {
+            icon: Flag,
+            title: 'End early',
+            subtitle: 'Settle as it stands, or void what is open',
+            onSelect: () => setOpenSheet('end'),
+          },
+          Boolean(round?.ending) && {
+            icon: Undo2,
+            title: 'Reopen round',
+            subtitle: 'Play on from where it ended',
+            onSelect: () => setEnding(null),
+          },
+          hasLinks && { icon: UserPlus, title: 'Invite players', onSelect: () => setOpenSheet('invitation') },
+          hasLinks &&
+            hasGuests && {
+              icon: QrCode,
+              title: 'Guest links',
+              subtitle: 'Let a guest keep score, with no account',
+              onSelect: () => setOpenSheet('guestLinks'),
+            },
+          hasLinks && {
+            icon: Radio,
+            title: 'Follow code',
+            subtitle: 'Let anyone watch live',
+            onSelect: () => setOpenSheet('followCode'),
+          },
+          {
+            icon: EyeOff,
+            title: 'Hide round',
+            subtitle: 'From your lists only',
+            onSelect: () => visibilityMutation.mutate({ isHidden: true }, { onSuccess: handleHidden }),
+          },
+          round?.ownerId === userId && {
+            icon: Trash,
+            title: 'Delete round',
+            isDestructive: true,
+            confirmation: {
+              title: 'Delete this round?',
+              message: 'Its scores and matches go for every player, and can’t be brought back.',
+              confirmLabel: 'Delete',
+            },
+            onSelect: deleteMutation.mutate,
+          },
+        ]}
+      />
       {openSheet === 'invitation' && <InvitationSheet syncedRound={syncedRound} onClose={closeSheet} />}
-      {openSheet === 'guestLinks' && syncedRound.round && (
-        <GuestLinksSheet round={syncedRound.round} onClose={closeSheet} />
-      )}
+      {openSheet === 'guestLinks' && round && <GuestLinksSheet round={round} onClose={closeSheet} />}
       {openSheet === 'followCode' && <FollowCodeSheet syncedRound={syncedRound} onClose={closeSheet} />}
-      {openSheet === 'end' && syncedRound.round && (
-        <EndRoundSheet round={syncedRound.round} onSubmit={setEnding} onClose={closeSheet} />
-      )}
-      {openSheet === 'delete' && (
-        <ConfirmSheet
-          title="Delete this round?"
-          message="Its scores and matches go for every player, and can’t be brought back."
-          confirmLabel="Delete"
-          isBusy={deleteMutation.isPending}
-          onConfirm={() => deleteMutation.mutate(undefined, { onError: closeSheet })}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'end' && round && <EndRoundSheet round={round} onSubmit={setEnding} onClose={closeSheet} />}
     </>
   );
 });

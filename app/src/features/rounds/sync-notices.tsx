@@ -23,7 +23,7 @@ const RefusalBanner = observer(function RefusalBanner({ syncedRound }: { syncedR
         <Button label="See Pro" variant="secondary" onPress={() => router.push('/paywall')} />
       )}
       <Button label="Send again" variant="secondary" onPress={() => syncedRound.requestSync()} />
-      <Button label="Discard" variant="plain" onPress={() => setIsConfirmingDiscard(true)} />
+      <Button label="Discard" variant="plainDanger" onPress={() => setIsConfirmingDiscard(true)} />
       {isConfirmingDiscard && (
         <ConfirmSheet
           title="Discard this card?"

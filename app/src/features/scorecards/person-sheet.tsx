@@ -1,12 +1,5 @@
-import {
-  formatHandicapIndex,
-  handicapIndexTextSchema,
-  nameSchema,
-  toUserCandidate,
-  type PlayerCandidate,
-} from '@golf/core';
+import { formatHandicapIndex, toUserCandidate, type PlayerCandidate } from '@golf/core';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { useUser } from '../../account/context';
 import { useServices } from '../../services/context';
 import { Avatar } from '../../ui/avatar';
@@ -17,8 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { PlayerSuggestions } from '../friends/player-suggestions';
-
-const guestFormSchema = z.object({ name: nameSchema, handicapIndex: handicapIndexTextSchema });
+import { playerFormSchema } from '../setup/player-sheet';
 
 interface PersonSheetProps {
   title: string;
@@ -40,7 +32,7 @@ export function PersonSheet({
   const { createId } = useServices();
   const ownCandidate = toUserCandidate(useUser());
   const form = useSchemaForm({
-    schema: guestFormSchema,
+    schema: playerFormSchema,
     defaultValues: { name: defaultGuestName, handicapIndex: '' },
     onSubmit: (guest) => onSelect({ ...guest, userId: null, guestId: createId() }),
   });

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Disclosure } from '../../ui/disclosure';
 import { Column, Row } from '../../ui/layout';
+import { RuleChoice } from '../../ui/rule-choice';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import type { MatchDraft, ParsedMatchDraft } from './match-draft';
-import { RuleChoice } from './rule-choice';
 
 const NASSAU_OPTION_FORMATS = ['alternateShot', 'scramble', 'shamble'];
 const SCRAMBLE_SHARE_LABELS = ['Low %', '2nd %', '3rd %', '4th %'];

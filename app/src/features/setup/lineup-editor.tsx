@@ -1,16 +1,27 @@
-import { getMatchPlayerIds, getPlayer, moveToSide, sideSchema, splitIntoSides } from '@golf/core';
-import type { IndividualMatch, Match, MatchPlayMatch, Player, VegasMatch, WolfMatch } from '@golf/core';
+import {
+  getMatchPlayerIds,
+  getPlayer,
+  moveToSide,
+  sideSchema,
+  splitIntoSides,
+  type IndividualMatch,
+  type Match,
+  type MatchPlayMatch,
+  type Player,
+  type VegasMatch,
+  type WolfMatch,
+} from '@golf/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { NumberStepper } from '../../ui/number-stepper';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING, useColors, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { getSideFill, SIDE_NAMES } from '../rounds/side-colors';
-import { NumberStepper } from './number-stepper';
 
 interface LineupEditorProps<EditedMatch extends Match> {
   players: Player[];

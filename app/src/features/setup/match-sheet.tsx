@@ -1,5 +1,11 @@
-import { changeMatchFormat, findMatchError, scoreSingleMatch } from '@golf/core';
-import type { Format, Match, PublicRound } from '@golf/core';
+import {
+  changeMatchFormat,
+  findMatchError,
+  scoreSingleMatch,
+  type Format,
+  type Match,
+  type PublicRound,
+} from '@golf/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { describeError } from '../../api/errors';
@@ -7,10 +13,10 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { FormatCard, FormatList } from './format-picker';
+import { HandicapModeChoice } from './handicap-mode-choice';
 import { HouseRules } from './house-rules';
 import { LineupEditor } from './lineup-editor';
 import { parseMatchDraft, type MatchDraft } from './match-draft';
-import { RuleChoice } from './rule-choice';
 import { StrokesPreview } from './strokes-preview';
 
 interface MatchSheetProps {
@@ -70,18 +76,12 @@ export function MatchSheet({ round, initialMatch, onSave, onRemove, onClose }: M
       <FormatCard format={match.format} onPress={() => setIsPickingFormat(true)} />
       <LineupEditor players={round.players} match={match} onChange={(changed) => updateDraft({ match: changed })} />
       <HouseRules parsedDraft={parsedDraft} onChange={updateDraft} />
-      <RuleChoice
-        label="Handicaps"
+      <HandicapModeChoice
         value={match.handicapMode}
-        options={[
-          ['netOffLow', 'Off the low', 'The lowest handicap plays off scratch, and the rest get the difference.'],
-          ['netFull', 'Full', 'Everyone gets their whole playing handicap.'],
-          ['gross', 'Gross', 'Nobody gets strokes.'],
-        ]}
         onChange={(handicapMode) => updateDraft({ match: { ...match, handicapMode } })}
       />
       {!lineupError && <StrokesPreview round={round} matchResult={scoreSingleMatch(round, match)} />}
-      {onRemove && <Button label="Remove match" variant="plain" onPress={() => submission.mutate(onRemove)} />}
+      {onRemove && <Button label="Remove match" variant="plainDanger" onPress={() => submission.mutate(onRemove)} />}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { FormField, useSchemaForm } from '../../ui/form';
 import { HandicapField } from '../../ui/handicap-field';
 import { Sheet } from '../../ui/sheet';
 
-const playerFormSchema = z.object({ name: nameSchema, handicapIndex: handicapIndexTextSchema });
+export const playerFormSchema = z.object({ name: nameSchema, handicapIndex: handicapIndexTextSchema });
 
 interface PlayerSheetProps {
   /** Omit to add a guest. */

@@ -2,11 +2,11 @@ import { PLAYERS_PER_GROUP, type Player } from '@golf/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { ChoiceGroup } from '../../ui/choice-group';
+import { NumberStepper } from '../../ui/number-stepper';
+import { RuleChoice } from '../../ui/rule-choice';
 import { showError } from '../../ui/toasts';
 import type { OpenRound } from '../rounds/round-gate';
-import { NumberStepper } from './number-stepper';
 import { PlayerSheet } from './player-sheet';
-import { RuleChoice } from './rule-choice';
 
 interface RoundPlayerSheetProps extends Pick<OpenRound, 'syncedRound' | 'round'> {
   player: Player;
@@ -64,7 +64,7 @@ export function RoundPlayerSheet({ syncedRound, round, player, onClose }: RoundP
           onChange={(isWithdrawn) => setChanges({ ...changes, isWithdrawn })}
         />
       )}
-      {otherPlayers.length > 0 && <Button label="Remove from round" variant="plain" onPress={removePlayer} />}
+      {otherPlayers.length > 0 && <Button label="Remove from round" variant="plainDanger" onPress={removePlayer} />}
     </PlayerSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { createPlayingOrder, getCourseHandicap, getItem, getTee, sumNumbers, type Tee } from '@golf/core';
+import { createPlayingOrder, getCourseHandicap, getItem, getTee, type Tee } from '@golf/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useUser } from '../../account/context';
@@ -8,6 +8,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { showError } from '../../ui/toasts';
+import { describeTee } from '../courses/course-text';
 import { CourseHandicapFigure } from './course-handicap-figure';
 import { HolesPicker } from './holes-picker';
 import type { TeeSelection } from './setup-ops';
@@ -44,7 +45,7 @@ export function TeeStep({ courseName, tees, defaultTeeId, defaultHoles, onSubmit
             <ListRow
               key={tee.id}
               title={tee.name}
-              subtitle={`${tee.rating.toFixed(1)} / ${tee.slope} · Par ${sumNumbers(tee.pars)}`}
+              subtitle={describeTee(tee)}
               trailing={
                 <CourseHandicapFigure
                   courseHandicap={getCourseHandicap(handicapIndex, tee, getPlayableHoles(tee).length)}

@@ -1,10 +1,4 @@
-import {
-  formatHandicapIndex,
-  handicapIndexTextSchema,
-  nameSchema,
-  type EventMember,
-  type MemberUpdate,
-} from '@golf/core';
+import { formatHandicapIndex, type EventMember, type MemberUpdate } from '@golf/core';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useAccount } from '../../../account/context';
@@ -13,14 +7,13 @@ import { Button } from '../../../ui/button';
 import { ChoiceGroup } from '../../../ui/choice-group';
 import { FormField, useSchemaForm } from '../../../ui/form';
 import { HandicapField } from '../../../ui/handicap-field';
+import { RuleChoice } from '../../../ui/rule-choice';
 import { ConfirmSheet, Sheet } from '../../../ui/sheet';
 import { useAction } from '../../../ui/use-action';
-import { RuleChoice } from '../../setup/rule-choice';
+import { playerFormSchema } from '../../setup/player-sheet';
 import type { EventProps } from '../event-gate';
 import { getEventQueryKey } from '../use-event';
 import { useEventApi } from '../use-event-api';
-
-const formSchema = z.object({ name: nameSchema, handicapIndex: handicapIndexTextSchema });
 
 interface MemberSheetProps extends EventProps {
   member: EventMember;
@@ -58,7 +51,7 @@ export function MemberSheet({ event, member, onClose }: MemberSheetProps): React
   const isHandicapEditable = hasFixedHandicap ?? member.hasFixedHandicap;
   const teeNames = [...new Set(event.rounds.flatMap((plan) => plan.tees.map((tee) => tee.name)))];
 
-  const saveMember = async ({ name, handicapIndex }: z.output<typeof formSchema>): Promise<void> => {
+  const saveMember = async ({ name, handicapIndex }: z.output<typeof playerFormSchema>): Promise<void> => {
     const update: MemberUpdate = { id: member.id, ...changes };
     if (dirtyFields.name) update.name = name;
     if (dirtyFields.handicapIndex || hasFixedHandicap !== undefined)
@@ -67,7 +60,7 @@ export function MemberSheet({ event, member, onClose }: MemberSheetProps): React
     onClose();
   };
   const form = useSchemaForm({
-    schema: formSchema,
+    schema: playerFormSchema,
     defaultValues: { name: member.name, handicapIndex: formatHandicapIndex(member.handicapIndex) },
     onSubmit: saveMember,
   });

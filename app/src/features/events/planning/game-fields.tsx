@@ -3,7 +3,6 @@ import {
   hasVariableSideSize,
   listEventFormats,
   type Format,
-  type HandicapMode,
   type PlanDetails,
   type ScoringMode,
 } from '@golf/core';
@@ -11,13 +10,13 @@ import type { ReactNode } from 'react';
 import { ChoiceGroup } from '../../../ui/choice-group';
 import { Disclosure } from '../../../ui/disclosure';
 import { Panel } from '../../../ui/layout';
+import { NumberStepper } from '../../../ui/number-stepper';
+import { RuleChoice } from '../../../ui/rule-choice';
 import { Section } from '../../../ui/section';
-import { NumberStepper } from '../../setup/number-stepper';
-import { RuleChoice } from '../../setup/rule-choice';
+import { HANDICAP_MODE_NAMES, HandicapModeChoice } from '../../setup/handicap-mode-choice';
 
 const ALLOWANCE_STEP_PCT = 5;
 const NASSAU_OPTION_FORMATS: Format[] = ['singles', 'bestBall', 'alternateShot', 'scramble', 'shamble'];
-const HANDICAP_MODE_NAMES: Record<HandicapMode, string> = { netOffLow: 'Off the low', netFull: 'Full', gross: 'Gross' };
 
 export interface DetailsFieldProps {
   details: PlanDetails;
@@ -96,16 +95,7 @@ export function GameFields({
               onChange={(value) => onChange({ isNassau: value })}
             />
           )}
-          <RuleChoice
-            label="Handicaps"
-            value={handicapMode}
-            options={[
-              ['netOffLow', HANDICAP_MODE_NAMES.netOffLow, 'The lowest handicap in each match gets no strokes.'],
-              ['netFull', HANDICAP_MODE_NAMES.netFull, 'Everyone gets all their strokes.'],
-              ['gross', HANDICAP_MODE_NAMES.gross, 'Nobody gets strokes.'],
-            ]}
-            onChange={(value) => onChange({ handicapMode: value })}
-          />
+          <HandicapModeChoice value={handicapMode} onChange={(value) => onChange({ handicapMode: value })} />
           {handicapMode !== 'gross' && <AllowanceFields details={details} onChange={onChange} />}
         </Disclosure>
       </Panel>

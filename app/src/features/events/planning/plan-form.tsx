@@ -11,10 +11,10 @@ import { FormField, useSchemaForm } from '../../../ui/form';
 import { formatDate } from '../../../ui/format-date';
 import { Panel } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { NumberStepper } from '../../../ui/number-stepper';
 import { Section } from '../../../ui/section';
 import { CoursePickerScreen } from '../../courses/course-picker-screen';
 import { HolesPicker } from '../../setup/holes-picker';
-import { NumberStepper } from '../../setup/number-stepper';
 import type { EventProps } from '../event-gate';
 import { GameFields, type DetailsFieldProps } from './game-fields';
 

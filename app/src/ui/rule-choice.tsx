@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ChoiceGroup } from '../../ui/choice-group';
+import { ChoiceGroup } from './choice-group';
 
 interface RuleChoiceProps<Value> {
   label: string;

@@ -1,10 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { IconButton } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { createThemedStyles, RADIUS } from '../../ui/theme';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { createThemedStyles, RADIUS } from './theme';
 
 interface NumberStepperProps {
   label: string;
