@@ -5,6 +5,7 @@ import { queryRows } from '../database/query';
 const RECENT_ROUND_COUNT = 100;
 const MAX_GUEST_COUNT = 200;
 const MAX_SEARCH_RESULT_COUNT = 20;
+const SEARCH_ORDER = 'is_exact desc, relationship is null, search_text';
 
 /** The rows that `ACCOUNT_JSON` reads, as `:userId` sees them. */
 const ACCOUNT_TABLES = `users left join relationships on relationships.user_id = :userId and other_id = users.id`;
@@ -61,13 +62,17 @@ export async function listPeople(db: Knex, userId: string): Promise<Person[]> {
 export async function searchAccounts(db: Knex, userId: string, text: string): Promise<AccountPerson[]> {
   // Normalized words hold only letters and digits, so they cannot contain a tsquery operator.
   const words = normalizeSearchText(text).split(' ').filter(Boolean);
+  // The JSON is built after the limit, because one letter matches thousands of accounts.
   const rows = await queryRows<{ person: AccountPerson }>(
     db,
-    `select ${ACCOUNT_JSON} as person from ${ACCOUNT_TABLES}
-     where users.id <> :userId and ${IS_NOT_BLOCKED}
-       and (lower(username) = :username or search_words @@ cast(:prefixQuery as tsquery))
-     order by lower(username) = :username desc, relationship is null, search_text
-     limit ${MAX_SEARCH_RESULT_COUNT}`,
+    `with best_matches as (
+       select users.id, lower(username) = :username as is_exact from ${ACCOUNT_TABLES}
+       where users.id <> :userId and ${IS_NOT_BLOCKED}
+         and (lower(username) = :username or search_words @@ cast(:prefixQuery as tsquery))
+       order by ${SEARCH_ORDER} limit ${MAX_SEARCH_RESULT_COUNT}
+     )
+     select ${ACCOUNT_JSON} as person from ${ACCOUNT_TABLES} join best_matches on best_matches.id = users.id
+     order by ${SEARCH_ORDER}`,
     {
       userId,
       username: text.replace(/^@/, '').toLowerCase(),
