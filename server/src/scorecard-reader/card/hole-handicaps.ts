@@ -1,10 +1,10 @@
-import { getItem, type ReadCell, sumNumbers } from '@golf/core';
+import { BLANK_CELL, getItem, type ReadCell, sumNumbers } from '@golf/core';
 import { type Cell, getCellProbability } from '../cells/cell';
 import { HOLES_PER_NINE } from '../grid/hole-axis';
 import { countItems, normalizeWeights } from '../statistics';
 import { type CardRow, getHoleCells } from './card-row';
 import { findLegibleValue, HOLE_HANDICAPS, spellHoleHandicap } from './spellings';
-import { BLANK_CELL, UNREADABLE_CELL } from './sums';
+import { UNREADABLE_CELL } from './sums';
 
 const MISREAD_LIKELIHOOD = 0.001;
 const SINKHORN_ITERATION_COUNT = 100;

@@ -1,9 +1,9 @@
-import { createRange, type ReadCell } from '@golf/core';
+import { BLANK_CELL, createRange, type ReadCell } from '@golf/core';
 import { getCellProbability } from '../cells/cell';
 import { normalizeWeights } from '../statistics';
 import { type CardRow, getHoleCells } from './card-row';
 import { PARS, spellPar, spellParSum } from './spellings';
-import { applySums, BLANK_CELL, pickLikeliestValue } from './sums';
+import { applySums, pickLikeliestValue } from './sums';
 
 const PAR_PRIORS: Record<number, number> = { 3: 0.25, 4: 0.5, 5: 0.24, 6: 0.01 };
 const MISREAD_LIKELIHOOD = 0.005;

@@ -35,24 +35,27 @@ function findLabelColumns({ isRuled, isVertical }: NineGrid, characters: GridCha
   return { start: Math.min(-1, ...letters.map(({ x }) => x)) - margin, end: 0 };
 }
 
+function isTableRow({ isRuled }: NineGrid, characters: GridCharacter[], row: Interval): boolean {
+  if (getLength(row) > MAX_ROW_HEIGHT) return false;
+  const isNearRuling = createOffsets(MAX_UNRULED_DISTANCE).some((offset) => isRuled(getMiddle(row) + offset));
+  return isNearRuling || countDigits(getText(characters, HOLE_COLUMNS, row)) >= MIN_UNRULED_DIGIT_COUNT;
+}
+
 /** Reads the rows of `grid` that lie within the y interval `extent`. */
 export async function readNineRows(page: Page, grid: NineGrid, extent: Interval): Promise<NineRow[]> {
   const characters = locateCharacters(grid, page.lines);
   const labelColumns = findLabelColumns(grid, characters);
-  const rows: NineRow[] = [];
-  for (const interval of splitUnruledRows(grid, characters)) {
-    if (interval.start < extent.start || interval.end > extent.end || getLength(interval) > MAX_ROW_HEIGHT) continue;
-    const text = getText(characters, HOLE_COLUMNS, interval);
-    const isNearRuling = createOffsets(MAX_UNRULED_DISTANCE).some((offset) =>
-      grid.isRuled(getMiddle(interval) + offset),
-    );
-    if (!isNearRuling && countDigits(text) < MIN_UNRULED_DIGIT_COUNT) continue;
-    const isDense = isDenseText(text);
+  const labelTextColumns = grid.isVertical ? labelColumns : { start: -LABELS.maxWidth, end: 0 };
+  const readRow = async (interval: Interval): Promise<NineRow> => {
+    const isDense = isDenseText(getText(characters, HOLE_COLUMNS, interval));
     const regions = createRange(0, HOLES_PER_NINE + 1).map((columnIndex) => getCellRegion(grid, columnIndex, interval));
     const cells = isDense ? regions.map(() => null) : await readCells(page.image, regions);
     const [sum = null, total = null] = cells.splice(HOLES_PER_NINE);
-    const label = getText(characters, grid.isVertical ? labelColumns : { start: -LABELS.maxWidth, end: 0 }, interval);
-    rows.push({ grid, interval, label, labelColumns, isDense, cells, sum, total });
-  }
-  return rows;
+    const label = getText(characters, labelTextColumns, interval);
+    return { grid, interval, label, labelColumns, isDense, cells, sum, total };
+  };
+  const intervals = splitUnruledRows(grid, characters)
+    .filter(({ start, end }) => start >= extent.start && end <= extent.end)
+    .filter((interval) => isTableRow(grid, characters, interval));
+  return Promise.all(intervals.map(readRow));
 }

@@ -39,7 +39,7 @@ function findHoleHandicaps(cells: (Cell | null)[]): (number | undefined)[] {
 }
 
 /** Returns how alike the repeats of a digit in `row` are. Ones are left out, being alike in any hand. */
-export function getUniformity(row: CardRow): number {
+function getUniformity(row: CardRow): number {
   const cells = getHoleCells(row);
   const values = findHoleHandicaps(cells);
   const similarities = cells.flatMap((cell, index) => {

@@ -1,10 +1,10 @@
-import { getItem, type ReadCell, sumNumbers } from '@golf/core';
+import { BLANK_CELL, getItem, type ReadCell, sumNumbers } from '@golf/core';
 import { getCellProbability } from '../cells/cell';
 import { normalizeWeights } from '../statistics';
 import { getHoleCells } from './card-row';
 import { type Notation, type Pars, type ScoreRow, spellScore, weighScores } from './notations';
 import { type Speller, spellNumber, spellToPar } from './spellings';
-import { applySums, BLANK_CELL, pickLikeliestValue, UNREADABLE_CELL } from './sums';
+import { applySums, pickLikeliestValue, UNREADABLE_CELL } from './sums';
 
 const MIN_CERTAIN_PROBABILITY = 0.9;
 /** Below these likelihoods of its own, a cell's score comes mostly from par and the sums, or from nothing else. */

@@ -11,7 +11,6 @@ const WRONG_SUM_LIKELIHOOD = 0.03;
 /** The probability of each value, indexed by the value. */
 export type Distribution = number[];
 
-export const BLANK_CELL: ReadCell = { value: null, isDoubtful: false };
 export const UNREADABLE_CELL: ReadCell = { value: null, isDoubtful: true };
 
 export function pickLikeliestValue(distribution: Distribution, minCertainProbability: number): ReadCell {
@@ -20,7 +19,7 @@ export function pickLikeliestValue(distribution: Distribution, minCertainProbabi
 }
 
 /** Returns the distribution of the sum of independent values. */
-export function convolveDistributions(distributions: Distribution[]): Distribution {
+function convolveDistributions(distributions: Distribution[]): Distribution {
   return distributions.reduce(
     (sums, distribution) =>
       createRange(0, sums.length + distribution.length - 2).map((sum) =>

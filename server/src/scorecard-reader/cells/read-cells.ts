@@ -1,4 +1,4 @@
-import { getItem } from '@golf/core';
+import { createRange, getItem } from '@golf/core';
 import { createBoxMapping, type Mapping } from '../imaging/geometry';
 import type { Raster } from '../imaging/raster';
 import { decodeNumber } from '../ocr/number-decoding';
@@ -20,9 +20,16 @@ const FURTHER_STYLES: LineStyle[] = [
 const PHOTO_VIEW = { margin: 0.2, weight: 0.7 };
 /** The weight that the whole glyph keeps when it certainly has an enclosure. */
 const MIN_WHOLE_GLYPH_WEIGHT = 0.3;
+const MIN_REREADING_WEIGHT = 0.05;
 /** A cell whose views agree this much is not read again. */
-const SETTLED_PROBABILITY = 0.97;
+const SETTLED_PROBABILITY = 0.95;
 const MAX_GLYPHS_PER_LINE = 10;
+
+interface Rereading {
+  cell: Cell;
+  glyph: Glyph;
+  weight: number;
+}
 
 function createGlyphView(glyph: Glyph, frames: Frame[], weight: number): CellView {
   return { probabilities: correctSeven(glyph, decodeNumber(frames)), weight };
@@ -65,21 +72,33 @@ export function isSettled(cell: Cell): boolean {
 }
 
 /** Returns the glyphs of `cell` to read again: the whole, and what is inside a circle or a square. */
-function planRereadings(cell: Cell): { cell: Cell; glyph: Glyph; weight: number }[] {
+function planRereadings(cell: Cell): Rereading[] {
   const enclosed = findEnclosedGlyph(cell.glyph);
   if (!enclosed) return isSettled(cell) ? [] : [{ cell, glyph: cell.glyph, weight: 1 }];
   const weight = 1 - (1 - MIN_WHOLE_GLYPH_WEIGHT) * enclosed.probability;
   return [
     { cell, glyph: cell.glyph, weight },
     { cell, glyph: enclosed.glyph, weight: enclosed.probability },
-  ];
+  ].filter((rereading) => rereading.weight >= MIN_REREADING_WEIGHT);
+}
+
+async function rereadLine(rereadings: Rereading[], contextGlyphs: Glyph[], style: LineStyle): Promise<void> {
+  const frames = await recognizeGlyphs(
+    [...contextGlyphs, ...rereadings.map(({ glyph }) => glyph), ...contextGlyphs],
+    style,
+  );
+  rereadings.forEach(({ cell, glyph, weight }, index) => {
+    cell.views.push(createGlyphView(glyph, getItem(frames, contextGlyphs.length + index), weight));
+  });
 }
 
 /** Adds a view of the photo's own pixels to each of `cells`. */
 export async function addPhotoViews(image: Raster, cells: Cell[]): Promise<void> {
-  for (const { views, region } of cells) {
-    views.push({ probabilities: decodeNumber(await recognizeRegion(image, region)), weight: PHOTO_VIEW.weight });
-  }
+  await Promise.all(
+    cells.map(async ({ views, region }) => {
+      views.push({ probabilities: decodeNumber(await recognizeRegion(image, region)), weight: PHOTO_VIEW.weight });
+    }),
+  );
 }
 
 /** Adds views in other styles, and without any circle or square, to the uncertain ones of `cells`. */
@@ -90,16 +109,8 @@ export async function addGlyphViews(cells: Cell[]): Promise<void> {
     .filter(isSettled)
     .slice(0, 1)
     .map(({ glyph }) => glyph);
-  for (let start = 0; start < rereadings.length; start += MAX_GLYPHS_PER_LINE) {
-    const batch = rereadings.slice(start, start + MAX_GLYPHS_PER_LINE);
-    for (const style of FURTHER_STYLES) {
-      const frames = await recognizeGlyphs(
-        [...contextGlyphs, ...batch.map(({ glyph }) => glyph), ...contextGlyphs],
-        style,
-      );
-      batch.forEach(({ cell, glyph, weight }, index) =>
-        cell.views.push(createGlyphView(glyph, getItem(frames, contextGlyphs.length + index), weight)),
-      );
-    }
-  }
+  const batches = createRange(1, Math.ceil(rereadings.length / MAX_GLYPHS_PER_LINE)).map((batchNumber) =>
+    rereadings.slice((batchNumber - 1) * MAX_GLYPHS_PER_LINE, batchNumber * MAX_GLYPHS_PER_LINE),
+  );
+  await Promise.all(batches.flatMap((batch) => FURTHER_STYLES.map((style) => rereadLine(batch, contextGlyphs, style))));
 }

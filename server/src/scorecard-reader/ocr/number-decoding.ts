@@ -1,5 +1,5 @@
 import { sumNumbers } from '@golf/core';
-import { CHARACTERS } from './models';
+import { CHARACTERS } from './characters';
 import type { Frame } from './recognition';
 
 const BLANK = '';

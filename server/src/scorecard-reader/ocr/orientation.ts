@@ -37,11 +37,10 @@ export async function rankTextAngles(photo: Raster, textBoxes: Box[]): Promise<n
   const sampleInterval = Math.ceil(orientedBoxes.length / SAMPLE_COUNT);
   const samples = orientedBoxes.filter((_, index) => index % sampleInterval === 0);
   const tilt = getTilt(orientedBoxes);
-  const candidates: { angle: number; count: number }[] = [];
-  for (const turnCount of [0, 1, 2, 3]) {
-    const angle = tilt + turnCount * QUARTER_TURN;
-    candidates.push({ angle, count: await countLegibleCharacters(photo, samples, angle) });
-  }
+  const angles = [0, 1, 2, 3].map((turnCount) => tilt + turnCount * QUARTER_TURN);
+  const candidates = await Promise.all(
+    angles.map(async (angle) => ({ angle, count: await countLegibleCharacters(photo, samples, angle) })),
+  );
   const bestCount = Math.max(...candidates.map(({ count }) => count));
   return candidates
     .filter(({ count }) => count > MIN_RELATIVE_LEGIBILITY * bestCount)

@@ -7,7 +7,7 @@ import type { TextLine } from './text-line';
 
 /** The height in pixels that text is scaled to, as far as the bounds on the image's pixel count allow. */
 const PAGE_RESOLUTION = { textHeight: 38, minPixelCount: 1_500_000, maxPixelCount: 5_000_000 };
-const DETECTION_RESOLUTION = { textHeight: 28, minPixelCount: 1_000_000, maxPixelCount: 2_400_000 };
+const DETECTION_RESOLUTION = { textHeight: 28, minPixelCount: 1_000_000, maxPixelCount: 2_000_000 };
 /** As a fraction of the text's longer extent. It is wide because the overview can miss half of a card. */
 const PAGE_MARGIN = 0.8;
 

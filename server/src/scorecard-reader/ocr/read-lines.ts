@@ -10,8 +10,9 @@ const HALF_LINE = { centers: [0.35, 0.65], height: 0.4, minProbability: 0.8 };
 const LEGIBLE_PROBABILITY = 0.9;
 const MIN_ASPECT_RATIO = 1.15;
 /** Bounds the recognition time on a page of prose: the sum of the aspect ratios of the lines that are read. */
-const ASPECT_RATIO_BUDGET = 600;
-const SAMPLE_ASPECT_RATIO = 4.5;
+const ASPECT_RATIO_BUDGET = 300;
+const SAMPLE_ASPECT_RATIO = 3.5;
+const MIN_PROSE_ASPECT_RATIO = 9;
 const MAX_BOX_COUNT = 800;
 
 /** On an upright page, a steep box is a narrow character or a column of characters. */
@@ -50,22 +51,29 @@ async function readBox(image: Raster, box: Box, textHeight: number): Promise<Tex
     : [line];
 }
 
-/** Reads the shortest boxes first. Past the budget, a box is read only when a sample from its middle has digits. */
+async function isProse(image: Raster, box: Box): Promise<boolean> {
+  const sampleWidth = SAMPLE_ASPECT_RATIO * box.height;
+  return (
+    box.width > MIN_PROSE_ASPECT_RATIO * box.height &&
+    !/\d/.test((await readLine(image, sliceBox(box, 0.5, sampleWidth))).text)
+  );
+}
+
+/** Reads the shortest boxes first, and skips prose once the budget is spent. */
 export async function readLines(image: Raster, detectedBoxes: Box[]): Promise<TextLine[]> {
   const levelBoxes = detectedBoxes.map(levelBox);
   const textHeight = getTextHeight(levelBoxes);
   const boxes = levelBoxes
     .map((box) => enlargeSmallBox(box, textHeight))
     .sort((first, second) => first.width / first.height - second.width / second.height);
-  const lines: TextLine[] = [];
   let totalAspectRatio = 0;
-  for (const box of boxes.slice(0, MAX_BOX_COUNT)) {
-    totalAspectRatio += box.width / box.height;
-    if (totalAspectRatio > ASPECT_RATIO_BUDGET && box.width > 2 * SAMPLE_ASPECT_RATIO * box.height) {
-      const sample = await readLine(image, sliceBox(box, 0.5, SAMPLE_ASPECT_RATIO * box.height));
-      if (!/\d/.test(sample.text)) continue;
-    }
-    lines.push(...(await readBox(image, box, textHeight)));
-  }
-  return lines.filter(({ text }) => text !== '');
+  const lines = await Promise.all(
+    boxes.slice(0, MAX_BOX_COUNT).map(async (box) => {
+      totalAspectRatio += box.width / box.height;
+      return totalAspectRatio > ASPECT_RATIO_BUDGET && (await isProse(image, box))
+        ? []
+        : readBox(image, box, textHeight);
+    }),
+  );
+  return lines.flat().filter(({ text }) => text !== '');
 }

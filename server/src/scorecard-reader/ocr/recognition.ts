@@ -2,7 +2,8 @@ import { createRange, getItem } from '@golf/core';
 import { getAspectRatio, type Mapping } from '../imaging/geometry';
 import { type Raster, resampleRaster } from '../imaging/raster';
 import { clampNumber } from '../statistics';
-import { CHARACTERS, recognitionModel, runModel } from './models';
+import { CHARACTERS } from './characters';
+import { runRecognitionModel } from './recognition-pool';
 import type { RecognizedCharacter } from './text-line';
 
 export const LINE_HEIGHT = 48;
@@ -16,7 +17,7 @@ export type Frame = Float32Array;
 
 /** Runs the recognition model on `line`, which is `LINE_HEIGHT` high and a multiple of `FRAME_WIDTH` wide. */
 export async function recognizeLine(line: Raster): Promise<Frame[]> {
-  const output = await runModel(recognitionModel, line);
+  const output = await runRecognitionModel(line);
   return createRange(0, line.width / FRAME_WIDTH - 1).map((index) =>
     output.subarray(index * CHARACTERS.length, (index + 1) * CHARACTERS.length),
   );

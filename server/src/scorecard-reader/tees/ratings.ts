@@ -3,12 +3,12 @@ import { findNeighbour } from './neighbours';
 
 const DECIMAL_RATING = String.raw`[2-8]\d[.,]\d`;
 const SLOPE = String.raw`(?<slope>1[0-4]\d|15[0-5]|[6-9]\d|5[5-9])`;
-/** In order of trust. The recognizer drops spaces and decimal points, and can read the slash as 1 or 7. */
+/** In order of trust. The recognizer drops spaces and decimal points, and can read the slash as a digit. */
 const PAIR_PATTERNS = [
   String.raw`(?<![\d/.])${SLOPE} ?/ ?(?<rating>${DECIMAL_RATING})(?! ?/)`,
   String.raw`(?<rating>${DECIMAL_RATING})(?:\W{1,3}|\W*slope\W*(?:rating)?\W*)${SLOPE}(?![.,]\d)`,
   String.raw`(?<rating>${DECIMAL_RATING})[17il]??${SLOPE}(?!\d)`,
-  String.raw`(?<rating>${DECIMAL_RATING})[17il]?(?=1)${SLOPE}`,
+  String.raw`(?<rating>${DECIMAL_RATING})[017il]?(?=1)${SLOPE}`,
   String.raw`(?<![\d.,/])(?<rating>[367]\d\d?) ?/ ?(?=1)${SLOPE}`,
 ].map((pattern) => new RegExp(pattern, 'dgi'));
 const LONE_RATING = new RegExp(String.raw`(?<!\d)${DECIMAL_RATING}(?!\d)`, 'g');

@@ -4,11 +4,15 @@ import { getRegion } from '../grid/nine-grid';
 import { type Box, getDistance } from '../imaging/geometry';
 import type { Page } from '../ocr/page';
 import { readLine } from '../ocr/read-lines';
+import { findBest } from '../statistics';
 import { findRatingPairs, type RatingPair } from './ratings';
 import { findYardageRow } from './tees';
 
 /** From the end of the total's column. */
 const TRAILING_COLUMNS: Interval = { start: 11, end: 15 };
+const LEADING_COLUMNS: Interval = { start: -2.2, end: 0 };
+/** As a fraction of the row's height. */
+const TEXT_HEIGHT = 0.75;
 
 function getRowBox({ grid, interval }: NineRow, columns: Interval): Box {
   const region = getRegion(grid, columns, interval);
@@ -16,7 +20,7 @@ function getRowBox({ grid, interval }: NineRow, columns: Interval): Box {
   return {
     center: region(0.5, 0.5),
     width: getDistance(start, end),
-    height: getDistance(region(0.5, 0), region(0.5, 1)),
+    height: TEXT_HEIGHT * getDistance(region(0.5, 0), region(0.5, 1)),
     angle: Math.atan2(end.y - start.y, end.x - start.x),
   };
 }
@@ -36,9 +40,18 @@ export async function readRatingPairs({ image, lines }: Page, rows: CardRow[]): 
   for (const row of rows.filter(({ nines }) => nines.some((nine) => nine?.isDense && !nine.grid.isVertical))) {
     if (ratedRows.has(row)) continue;
     const [front, back] = row.nines;
-    for (const box of [front && getRowBox(front, front.labelColumns), back && getRowBox(back, TRAILING_COLUMNS)]) {
-      if (box) pairs.push(...findRatingPairs([await readLine(image, box)]).filter((pair) => isNewPair(pair, pairs)));
-    }
+    const boxes = [
+      front && getRowBox(front, LEADING_COLUMNS),
+      front && getRowBox(front, front.labelColumns),
+      back && getRowBox(back, TRAILING_COLUMNS),
+    ];
+    const rowLines = await Promise.all(boxes.filter((box) => box !== undefined).map((box) => readLine(image, box)));
+    const rowPairs =
+      findBest(
+        rowLines.map((line) => findRatingPairs([line])),
+        ({ length }) => length,
+      ) ?? [];
+    pairs.push(...rowPairs.filter((pair) => isNewPair(pair, pairs)));
   }
   return pairs;
 }

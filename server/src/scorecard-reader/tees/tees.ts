@@ -14,7 +14,7 @@ const MIN_CERTAIN_PROBABILITY = 0.8;
 const MAX_NAME_DISTANCE = { left: 30, above: 5 };
 const WOMEN_MARKER = /wom[ae]n|lad[iy]|(?<![a-z])[wl]\W*$/i;
 const NON_NAME_WORDS = /(?:wo)?men'?s?|ladies'?|course|ratings?|slope|\btees?\b|tees$|yards|\byds\b|\b[a-z]\b/gi;
-const WOMEN_SUFFIX = ' W';
+const WOMEN_SUFFIX = ' (women)';
 const MAX_NINE_HOLE_RATING = 45;
 
 /** Splits a marker that ran into the name before it, as in "WhiteL". */
@@ -59,7 +59,7 @@ function createCell(value: number, { probability }: TextSpan): ReadCell {
   return { value, isDoubtful: probability < MIN_CERTAIN_PROBABILITY };
 }
 
-/** Returns the tees from the top of the page down, men's first. A women's rating is named like "Red W". */
+/** Returns the tees from the top of the page down, men's first. A women's rating is named like "Red (women)". */
 export function createTees(ratingPairs: RatingPair[], lines: TextLine[], rows: CardRow[]): ReadTee[] {
   const allPairs = ratingPairs
     .toSorted((first, second) => first.rating.box.center.y - second.rating.box.center.y)
@@ -76,7 +76,7 @@ export function createTees(ratingPairs: RatingPair[], lines: TextLine[], rows: C
     .sort((first, second) => Number(first.isWomens) - Number(second.isWomens))
     .slice(0, LIMITS.teesPerCourse)
     .map(({ name, isWomens, value, rating, slope }) => ({
-      name: isWomens ? `${name}${WOMEN_SUFFIX}`.trim() : name,
+      name: isWomens ? `${name.slice(0, LIMITS.nameLength - WOMEN_SUFFIX.length)}${WOMEN_SUFFIX}`.trim() : name,
       rating: createCell(value, rating),
       slope: createCell(Number(slope.text), slope),
     }));
