@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Network } from '../src/services/services';
 
-export function createNetwork(serverUrl: string): Network {
-  // NetInfo's default reachability probe calls a third-party host.
-  NetInfo.configure({ reachabilityUrl: `${serverUrl}/api/health`, reachabilityTest: async (response) => response.ok });
+export function createNetwork(): Network {
+  // On iOS, NetInfo would poll a third-party host for `isInternetReachable`, which the app does not read.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribeToOnline(listener) {
       let previousType: string | undefined;

@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
-import ImageCropPicker, { type PickerErrorCode } from 'react-native-image-crop-picker';
+import ImageCropPicker from 'react-native-image-crop-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { PhotoService } from '../src/services/photos';
 import { CameraView } from './camera-view';
 import { createFilePhoto } from './file-photo';
+import { hasErrorCode } from './native-errors';
 
 const MAX_SIDE_PIXELS = 2600;
 
@@ -34,9 +35,8 @@ export const photos: PhotoService = {
       });
       return createFilePhoto(path);
     } catch (error) {
-      const { code } = error as { code?: PickerErrorCode };
-      if (code === 'E_PICKER_CANCELLED') return 'cancelled';
-      if (code === 'E_NO_LIBRARY_PERMISSION') return 'denied';
+      if (hasErrorCode(error, 'E_PICKER_CANCELLED')) return 'cancelled';
+      if (hasErrorCode(error, 'E_NO_LIBRARY_PERMISSION')) return 'denied';
       throw error;
     }
   },

@@ -17,13 +17,12 @@ import { purchases } from './purchases';
 import { sharing } from './sharing';
 
 export function createPhoneServices(): Services {
-  const serverUrl = getServerUrl();
   return {
-    serverUrl,
+    serverUrl: getServerUrl(),
     createId: randomUUID,
     openDatabase: (name) => openAsync({ name }),
     sessionStorage,
-    network: createNetwork(serverUrl),
+    network: createNetwork(),
     sharing,
     device,
     lockScreen: Platform.OS === 'ios' ? createLiveActivityLockScreen() : createOngoingNotificationLockScreen(),

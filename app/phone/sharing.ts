@@ -11,7 +11,7 @@ export const sharing: Sharing = {
   async shareFile({ fileName, mimeType, content, encoding }) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(content, { encoding });
+    file.write(content, { encoding });
     await shareAsync(file.uri, { mimeType });
   },
 };

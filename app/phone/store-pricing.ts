@@ -47,7 +47,7 @@ function findTrialPhase(offer: SubscriptionOffer): PricingPhaseAndroid | undefin
 /** Google Play lists only the offers that the user is eligible for. The trial is preferred to the base plan. */
 export function selectPlayOffer({ id, subscriptionOffers: offers }: ProductSubscriptionAndroid): SubscriptionOffer {
   const selectedOffer = offers.find(findTrialPhase) ?? offers.find((offer) => getPhases(offer).length === 1);
-  return requireDefined(selectedOffer, `The base plan of product ${id}`);
+  return requireDefined(selectedOffer, `the base plan of product ${id}`);
 }
 
 export async function getProductPricing(product: ProductSubscription): Promise<Pricing> {
@@ -60,7 +60,7 @@ export async function getProductPricing(product: ProductSubscription): Promise<P
   }
   const offer = selectPlayOffer(product);
   const trialPhase = findTrialPhase(offer);
-  const recurringPhase = requireDefined(getPhases(offer).at(-1), 'The recurring pricing phase');
+  const recurringPhase = requireDefined(getPhases(offer).at(-1), 'the recurring pricing phase');
   return {
     price: recurringPhase.formattedPrice,
     period: parseIsoPeriod(recurringPhase.billingPeriod),

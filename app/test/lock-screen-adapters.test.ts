@@ -11,7 +11,8 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   AndroidNotificationVisibility: {},
   setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
 }));
@@ -83,8 +84,16 @@ describe('the ongoing notification', () => {
     expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('live-round');
   });
 
+  test('posts once the permission is granted in Settings', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    const lockScreen = createOngoingNotificationLockScreen();
+    await lockScreen.showRound(ROUND);
+    await lockScreen.showRound(ROUND);
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
   test('does not ask again after a refusal', async () => {
-    Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false });
     const lockScreen = createOngoingNotificationLockScreen();
     await lockScreen.showRound(ROUND);
     await lockScreen.showRound(ROUND);

@@ -5,7 +5,7 @@ import { SerialQueue } from '../../src/storage/serial-queue';
 /** Names both the channel and the notification, which is replaced by posting the same identifier again. */
 const LIVE_ROUND_ID = 'live-round';
 
-async function preparePosting(): Promise<boolean> {
+async function preparePosting(): Promise<void> {
   // Android shows its permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(LIVE_ROUND_ID, {
     name: 'Live round',
@@ -15,7 +15,7 @@ async function preparePosting(): Promise<boolean> {
     enableVibrate: false,
     showBadge: false,
   });
-  return (await Notifications.requestPermissionsAsync()).granted;
+  await Notifications.requestPermissionsAsync();
 }
 
 function dismissNotification(): Promise<void> {
@@ -25,12 +25,14 @@ function dismissNotification(): Promise<void> {
 /** The Lock Screen on Android. */
 export function createOngoingNotificationLockScreen(): LockScreen {
   const queue = new SerialQueue();
-  let canPost: boolean | undefined;
+  let isPrepared = false;
 
   async function showRound({ path, content }: LockScreenRound): Promise<void> {
     if (content.isFinal) return dismissNotification();
-    canPost ??= await preparePosting();
-    if (!canPost) return;
+    if (!isPrepared) await preparePosting();
+    isPrepared = true;
+    // The user can grant the permission in Settings while the app runs.
+    if (!(await Notifications.getPermissionsAsync()).granted) return;
     await Notifications.scheduleNotificationAsync({
       identifier: LIVE_ROUND_ID,
       content: {
