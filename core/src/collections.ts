@@ -27,3 +27,11 @@ export function createRange(first: number, last: number): number[] {
 export function hasDuplicates(items: readonly unknown[]): boolean {
   return new Set(items).size !== items.length;
 }
+
+/** Splits `items` in order into `partCount` lists whose lengths differ by at most one, longest first. */
+export function splitEvenly<Item>(items: readonly Item[], partCount: number): Item[][] {
+  const remainingItems = [...items];
+  return createRange(0, partCount - 1).map((index) =>
+    remainingItems.splice(0, Math.ceil(remainingItems.length / (partCount - index))),
+  );
+}

@@ -20,10 +20,19 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatDecimal(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Joins names as "A", "A & B" or "A, B & C". */
+function joinList(items: readonly string[], conjunction: string): string {
+  if (items.length <= 1) return items.join();
+  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items[items.length - 1]}`;
+}
+
+/** Joins as "A", "A & B" or "A, B & C". */
 export function joinNames(names: readonly string[]): string {
-  if (names.length <= 2) return names.join(' & ');
-  return `${names.slice(0, -1).join(', ')} & ${names[names.length - 1]}`;
+  return joinList(names, '&');
+}
+
+/** Joins as "a", "a and b" or "a, b and c". */
+export function joinWords(words: readonly string[]): string {
+  return joinList(words, 'and');
 }
 
 /** Returns "A wins" or "A & B win". */

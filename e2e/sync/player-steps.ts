@@ -44,7 +44,7 @@ async function editRound(world, phone) {
     { type: 'removePlayer', playerId: round.players.at(-1).id },
     { type: 'putMatch', match: { ...round.matches[0], stake: random.nextInteger(1, 5) } },
     { type: 'finish', ending: random.pickItem(['settle', 'settle', 'void', null]) },
-    ...listAvailablePresses(round, round.matches[0], result.matches[0]).map((press) => ({ type: 'press', press })),
+    ...listAvailablePresses(round, result.matches[0]).map((press) => ({ type: 'press', press })),
   ]);
   await syncedRound.submitOps(payload).catch(ignoreLocalRefusal);
 }

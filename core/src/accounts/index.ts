@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { handicapIndexSchema } from '../handicaps/handicap-index';
 import { nameSchema } from '../input/schemas';
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -10,14 +10,14 @@ export const emailSchema = z
   .pipe(z.email('Enter an e-mail address, like you@example.com.'));
 
 const passwordSchema = z.string().max(200, 'Use at most 200 characters.');
-export const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters.');
+const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters.');
 
-export const mailedCodeSchema = z
+const mailedCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6 digits from the e-mail.');
 
-export const usernameSchema = z
+const usernameSchema = z
   .string()
   .overwrite((username) => username.trim().replace(/^@/, ''))
   .regex(/^\w{3,20}$/, 'Use 3 to 20 letters, digits or underscores.');

@@ -1,15 +1,17 @@
 import { createRange, getItem } from '../collections';
 import type { RoundResult, RoundStatus } from '../formats/result';
 import type { Match } from '../rounds/match';
-import type { Round } from '../rounds/round';
+import { isSamePerson, type Round } from '../rounds/round';
 import type { GolfEvent } from './event';
 import { findPlayableFormat, hasSides } from './event-formats';
 import type { RoundPlan, Substitute } from './planned-round';
-import { isSamePerson, mapPlayersToMembers } from './round-setup';
+import { mapPlayersToMembers } from './round-setup';
 
-/** For its event a round is final once every match is decided, because groups walk in without completing the card. */
+/** For its event a round is final once the matches that count are, even if the card is incomplete. */
 export function getEventRoundStatus({ status, matches }: RoundResult): RoundStatus {
-  return status === 'live' && matches.length > 0 && matches.every((match) => match.isFinal) ? 'final' : status;
+  const countedResults = matches.filter((result) => !result.match.isSide);
+  const isDecided = countedResults.length > 0 && countedResults.every((result) => result.isFinal);
+  return status === 'live' && isDecided ? 'final' : status;
 }
 
 function getSides(match: Match): string[][] {

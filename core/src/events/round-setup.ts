@@ -1,19 +1,14 @@
-import type { Round, RoundPlayer, RoundSetup } from '../rounds/round';
+import type { PlayerCandidate } from '../rounds/new-player';
+import { isSamePerson, type Round, type RoundPlayer, type RoundSetup } from '../rounds/round';
 import { getEventMember, type EventMember, type GolfEvent } from './event';
 import { createPlannedMatch, findSubstitute, listPlayingMemberIds, type RoundPlan } from './planned-round';
 
-type Person = Pick<RoundPlayer, 'name' | 'handicapIndex' | 'userId' | 'guestId'>;
-type PersonIds = Pick<Person, 'userId' | 'guestId'>;
-
-export function isSamePerson(first: PersonIds, second: PersonIds): boolean {
-  return (
-    (first.userId !== null && first.userId === second.userId) ||
-    (first.guestId !== null && first.guestId === second.guestId)
-  );
-}
-
 /** Returns who plays for the member with `memberId`: their substitute, or the member. */
-export function getPlannedPerson(event: Pick<GolfEvent, 'members'>, plan: RoundPlan, memberId: string): Person {
+export function getPlannedPerson(
+  event: Pick<GolfEvent, 'members'>,
+  plan: RoundPlan,
+  memberId: string,
+): PlayerCandidate {
   const { name, handicapIndex, userId, guestId } = findSubstitute(plan, memberId) ?? getEventMember(event, memberId);
   return { name, handicapIndex, userId, guestId };
 }

@@ -1,12 +1,12 @@
 import { createRange, getItem } from '../collections';
 import type { Course } from '../courses/course';
+import { addDaysToDate, DAY_MS } from '../dates';
 import { createPlayingOrder } from '../rounds/round';
 import type { GolfEvent } from './event';
 import { getSideSize, hasSides, listEventFormats } from './event-formats';
 import { normalizePlan, type IdFactory } from './plan-editing';
 import type { PlannedRound, RoundPlan } from './planned-round';
 
-const DAY_MS = 24 * 60 * 60_000;
 const DAYS_PER_WEEK = 7;
 
 type PlanCourse = Pick<Course, 'id' | 'name' | 'tees'>;
@@ -16,10 +16,6 @@ type CourseFields = Pick<RoundPlan, 'courseId' | 'courseName' | 'tees' | 'teeId'
 export type PlanDetails = Omit<RoundPlan, 'id' | 'revision' | keyof typeof EMPTY_LINEUP>;
 
 const EMPTY_LINEUP = { absentMemberIds: [], substitutes: [], groups: [], matchups: [], isSkipped: false };
-
-function addDaysToDate(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
 
 /** Keeps the tee name and the holes of `previous` where `course` has them. */
 export function getCourseFields(course: PlanCourse, previous?: CourseFields): CourseFields {

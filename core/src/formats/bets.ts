@@ -63,7 +63,7 @@ function listBetStarts(
   return starts;
 }
 
-function getPayout(round: PublicRound, progress: BetProgress, concession: Concession | undefined): number {
+function getPayout(round: PublicRound, progress: BetProgress, concession: Concession | null): number {
   if (progress.isDecided) return Math.sign(progress.lead);
   if (concession) return concession.side === 'A' ? -1 : 1;
   return round.ending === 'void' ? 0 : Math.sign(progress.lead);
@@ -73,7 +73,7 @@ export function listBets(
   round: PublicRound,
   match: MatchPlayMatch,
   holeOutcomes: readonly number[],
-  concession: Concession | undefined,
+  concession: Concession | null,
 ): Bet[] {
   const bets: Bet[] = [];
   for (const range of listSegmentRanges(match, round.holes.length)) {
@@ -100,6 +100,15 @@ export function getOverallBet(bets: readonly Bet[]): Bet {
     bets.find((bet) => bet.segment === 'overall'),
     'the overall bet',
   );
+}
+
+export function countBetHoles(bet: Bet): number {
+  return bet.endIndex - bet.startIndex - bet.holesLeft;
+}
+
+/** Returns the number of holes from the first one played to the last one that counted in any of `bets`. */
+export function countMatchHoles(bets: readonly Bet[]): number {
+  return Math.max(0, ...bets.filter((bet) => countBetHoles(bet) > 0).map((bet) => bet.endIndex - bet.holesLeft));
 }
 
 /** Formats the size of a non-zero lead: "2 UP", or "4&3" when the bet was closed out early. */

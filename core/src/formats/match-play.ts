@@ -2,7 +2,7 @@ import { getItem } from '../collections';
 import { formatWinners, joinNames } from '../format-text';
 import type { MatchPlayMatch, Side } from '../rounds/match';
 import { getPlayerNames, type PublicRound } from '../rounds/round';
-import { formatBetMargin, getOverallBet, listBets } from './bets';
+import { countBetHoles, formatBetMargin, getOverallBet, listBets } from './bets';
 import { NO_RESULT, NOT_STARTED } from './ranking';
 import type { Bet, MatchPlayResult } from './result';
 import { countEnteredHoles, getBestNetScore, getSideBalls, type ScoredBall } from './scored-ball';
@@ -21,7 +21,7 @@ export function getSideOfLead(lead: number): Side | null {
 
 /** Formats a bet as "A 2 UP thru 7", "All square thru 7", "A wins 4&3" or "Halved". */
 export function formatBetStatus(round: PublicRound, match: MatchPlayMatch, bet: Bet): string {
-  const holesPlayed = bet.endIndex - bet.startIndex - bet.holesLeft;
+  const holesPlayed = countBetHoles(bet);
   if (holesPlayed === 0) return NOT_STARTED;
   if (bet.lead === 0) return bet.isDecided ? 'Halved' : `All square thru ${holesPlayed}`;
   const names = getPlayerNames(round, getLeadingSide(match.sides, bet.lead));
@@ -31,7 +31,7 @@ export function formatBetStatus(round: PublicRound, match: MatchPlayMatch, bet: 
 
 /** Formats an overall bet that a concession or an early end stopped before the scores decided it. */
 function formatStoppedBet(round: PublicRound, match: MatchPlayMatch, bet: Bet, isConceded: boolean): string {
-  const holesPlayed = bet.endIndex - bet.holesLeft;
+  const holesPlayed = countBetHoles(bet);
   if (bet.payout === 0) return `Halved thru ${holesPlayed}`;
   const winners = formatWinners(getPlayerNames(round, getLeadingSide(match.sides, bet.payout)));
   return isConceded ? `${winners} by concession` : `${winners} ${formatBetMargin(bet)} thru ${holesPlayed}`;
@@ -39,7 +39,7 @@ function formatStoppedBet(round: PublicRound, match: MatchPlayMatch, bet: Bet, i
 
 /** Scores every two-sided match-play format, with or without Nassau bets. */
 export function scoreMatchPlay(round: PublicRound, match: MatchPlayMatch, balls: ScoredBall[]): MatchPlayResult {
-  const concession = round.concessions.find(({ matchId }) => matchId === match.id);
+  const concession = round.concessions.find(({ matchId }) => matchId === match.id) ?? null;
   const holesCounted = Math.min(
     countEnteredHoles(balls, round.holes.length),
     concession?.holesCounted ?? round.holes.length,
@@ -55,7 +55,7 @@ export function scoreMatchPlay(round: PublicRound, match: MatchPlayMatch, balls:
 
   const bets = listBets(round, match, holeOutcomes, concession);
   const overallBet = getOverallBet(bets);
-  const isConceded = concession !== undefined;
+  const isConceded = concession !== null;
   const isStopped = isConceded || round.ending !== null;
   const isVoid = isStopped && !isConceded && !overallBet.isDecided && (round.ending === 'void' || holesCounted === 0);
   const status = formatBetStatus(round, match, overallBet);
@@ -65,7 +65,6 @@ export function scoreMatchPlay(round: PublicRound, match: MatchPlayMatch, balls:
 
   return {
     kind: 'matchPlay',
-    matchId: match.id,
     match,
     balls,
     holesCounted,
@@ -82,5 +81,6 @@ export function scoreMatchPlay(round: PublicRound, match: MatchPlayMatch, balls:
     holeOutcomes,
     bets,
     isDormie: !isStopped && !overallBet.isDecided && Math.abs(overallBet.lead) === overallBet.holesLeft,
+    concession,
   };
 }

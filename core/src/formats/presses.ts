@@ -1,5 +1,4 @@
 import { getItem } from '../collections';
-import type { MatchPlayMatch } from '../rounds/match';
 import type { Press, PublicRound } from '../rounds/round';
 import { canPressSegment, getBetProgress, listSegmentRanges } from './bets';
 import type { MatchPlayResult } from './result';
@@ -7,11 +6,12 @@ import type { MatchPlayResult } from './result';
 /** Lists the presses that the rules allow from the hole at `startIndex`, whether or not they are open already. */
 export function listLegalPresses(
   round: PublicRound,
-  match: MatchPlayMatch,
+
   result: MatchPlayResult,
   startIndex: number,
 ): Press[] {
   if (startIndex > result.holesCounted) return [];
+  const { match } = result;
   const earlierOutcomes = result.holeOutcomes.slice(0, startIndex);
   const presses: Press[] = [];
   for (const { segment, startIndex: segmentStartIndex, endIndex } of listSegmentRanges(match, round.holes.length)) {
@@ -31,9 +31,9 @@ export function listLegalPresses(
 }
 
 /** Lists the presses that can be opened now, from the next hole. */
-export function listAvailablePresses(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult): Press[] {
-  if (round.ending !== null || round.concessions.some((concession) => concession.matchId === match.id)) return [];
-  return listLegalPresses(round, match, result, result.holesCounted).filter(
+export function listAvailablePresses(round: PublicRound, result: MatchPlayResult): Press[] {
+  if (round.ending !== null || result.concession) return [];
+  return listLegalPresses(round, result, result.holesCounted).filter(
     (press) => !result.bets.some((bet) => bet.segment === press.segment && bet.startHole === press.startHole),
   );
 }

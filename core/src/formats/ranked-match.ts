@@ -1,12 +1,10 @@
 import { getItem } from '../collections';
 import { getMatchPlayerIds, type Match } from '../rounds/match';
 import type { PublicRound } from '../rounds/round';
-import { formatRankingHeadline, getLeaderIds, NO_RESULT, NOT_STARTED, rankRows } from './ranking';
+import { formatRankingHeadline, getLeaderIds, NO_RESULT, NOT_STARTED, rankWithdrawnLast } from './ranking';
 import type { RankedResult, RankedStanding } from './result';
-import { getSideBalls, isHoleEntered, OUT_OF_HOLE, type ScoredBall } from './scored-ball';
+import { getSideBalls, isHoleEntered, NET_DOUBLE_BOGEY, OUT_OF_HOLE, type ScoredBall } from './scored-ball';
 import { settlePot } from './settlement';
-
-const NET_DOUBLE_BOGEY = 2;
 
 type Entrant = Omit<RankedStanding, 'rank'>;
 
@@ -65,11 +63,7 @@ export function scoreRankedMatch(
     'sides' in match
       ? match.sides.map((side) => createEntrant(side, getSideBalls(balls, side), eligibleHoles, rules))
       : balls.map((ball) => createEntrant(ball.playerIds, [ball], eligibleHoles, rules));
-  const standings = rankRows(entrants, (left, right) =>
-    left.isWithdrawn || right.isWithdrawn
-      ? Number(left.isWithdrawn) - Number(right.isWithdrawn)
-      : rules.compareEntrants(left, right),
-  );
+  const standings = rankWithdrawnLast(entrants, rules.compareEntrants);
 
   const holesCounted = enteredByAll.filter(Boolean).length;
   const isComplete = holesCounted === round.holes.length;
@@ -84,7 +78,6 @@ export function scoreRankedMatch(
 
   return {
     kind: 'ranked',
-    matchId: match.id,
     match,
     balls,
     holesCounted,

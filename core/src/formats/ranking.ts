@@ -21,6 +21,18 @@ export function rankRows<Row extends object>(
   });
 }
 
+/** Like `rankRows`, except that all withdrawn rows share the last rank. */
+export function rankWithdrawnLast<Row extends { isWithdrawn: boolean }>(
+  rows: readonly Row[],
+  compareRows: (left: Row, right: Row) => number,
+): (Row & { rank: number })[] {
+  return rankRows(rows, (left, right) =>
+    left.isWithdrawn || right.isWithdrawn
+      ? Number(left.isWithdrawn) - Number(right.isWithdrawn)
+      : compareRows(left, right),
+  );
+}
+
 /** Ranks own balls by `totals`, highest first. `totals` is parallel to `balls`. */
 export function rankBallTotals(balls: readonly ScoredBall[], totals: readonly number[]): Standing[] {
   const rows = balls.map((ball, index) => ({ playerIds: ball.playerIds, total: getItem(totals, index) }));

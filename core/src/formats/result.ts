@@ -1,11 +1,11 @@
 import type { IndividualMatch, Match, MatchPlayMatch, Segment, VegasMatch, WolfMatch } from '../rounds/match';
+import type { Concession } from '../rounds/round';
 import type { ScoredBall } from './scored-ball';
 
 /** Points by player id. They sum to zero. */
 export type Points = Record<string, number>;
 
 interface BaseResult {
-  matchId: string;
   balls: ScoredBall[];
   /** The number of holes that count for every ball. */
   holesCounted: number;
@@ -47,6 +47,7 @@ export interface MatchPlayResult extends BaseResult {
   /** Ordered front, back, overall, then by `startIndex`. */
   bets: Bet[];
   isDormie: boolean;
+  concession: Concession | null;
 }
 
 /** A player's or team's row in a ranking. Ties share a rank. */

@@ -1,13 +1,15 @@
-import { getItem, requireDefined } from '../collections';
+import { getItem } from '../collections';
 import { getBallHandicaps, type BallHandicap } from '../handicaps/match-handicaps';
 import { allocateStrokes } from '../handicaps/stroke-allocation';
 import { getGrossScores, listMatchBalls, type Ball } from '../rounds/ball';
 import type { Match } from '../rounds/match';
-import type { PlayerCard } from '../rounds/player-card';
+import { getPlayerCard, type PlayerCard } from '../rounds/player-card';
 import { PICKED_UP, type Gross, type PublicRound } from '../rounds/round';
 
 /** The net score of a ball with no holed score. It is higher than any real net score. */
 export const OUT_OF_HOLE = 99;
+/** Net strokes over par: the value of a pick-up wherever a hole needs a number. */
+export const NET_DOUBLE_BOGEY = 2;
 
 /** A ball within one match. Every array is in playing order. */
 export interface ScoredBall extends Ball, BallHandicap {
@@ -21,9 +23,7 @@ export interface ScoredBall extends Ball, BallHandicap {
 
 export function createScoredBalls(round: PublicRound, match: Match, cards: Map<string, PlayerCard>): ScoredBall[] {
   const balls = listMatchBalls(match);
-  const cardsByBall = balls.map((ball) =>
-    ball.playerIds.map((playerId) => requireDefined(cards.get(playerId), 'the card of a match player')),
-  );
+  const cardsByBall = balls.map((ball) => ball.playerIds.map((playerId) => getPlayerCard(cards, playerId)));
   const handicaps = getBallHandicaps(match, cardsByBall);
 
   return balls.map((ball, ballIndex) => {

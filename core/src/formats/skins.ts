@@ -43,7 +43,6 @@ export function scoreSkins(round: PublicRound, match: IndividualMatch, balls: Sc
 
   return {
     kind: 'skins',
-    matchId: match.id,
     match,
     balls,
     holesCounted,

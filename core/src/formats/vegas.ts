@@ -5,7 +5,7 @@ import { getPlayerNames, type PublicRound } from '../rounds/round';
 import { getLeadingSide } from './match-play';
 import { NO_RESULT, NOT_STARTED } from './ranking';
 import type { VegasNumber, VegasResult } from './result';
-import { countEnteredHoles, getSideBalls, OUT_OF_HOLE, type ScoredBall } from './scored-ball';
+import { countEnteredHoles, getSideBalls, NET_DOUBLE_BOGEY, OUT_OF_HOLE, type ScoredBall } from './scored-ball';
 import { settleSides } from './settlement';
 
 /** A pick-up counts as net double bogey or the worst net score holed by `allBalls`, whichever is worse. */
@@ -15,7 +15,7 @@ function getCountedScore(ball: ScoredBall, allBalls: readonly ScoredBall[], hole
   const holedScores = allBalls
     .map((other) => getItem(other.netScores, holeIndex))
     .filter((score) => score !== OUT_OF_HOLE);
-  return Math.max(getItem(ball.pars, holeIndex) + 2, ...holedScores);
+  return Math.max(getItem(ball.pars, holeIndex) + NET_DOUBLE_BOGEY, ...holedScores);
 }
 
 function hasGrossBirdie(ball: ScoredBall, holeIndex: number): boolean {
@@ -67,7 +67,6 @@ export function scoreVegas(round: PublicRound, match: VegasMatch, balls: ScoredB
   const isFinal = holesCounted === round.holes.length || round.ending !== null;
   return {
     kind: 'vegas',
-    matchId: match.id,
     match,
     balls,
     holesCounted,

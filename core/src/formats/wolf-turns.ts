@@ -25,7 +25,7 @@ export function listWolfTurns(round: PublicRound, matchResults: readonly MatchRe
       .filter((ball) => ball.id !== wolfId && isPlayingHole(ball, holeIndex))
       .map((ball) => ball.id);
     return {
-      matchId: result.matchId,
+      matchId: result.match.id,
       hole,
       wolfId,
       partnerIds,

@@ -82,7 +82,6 @@ export function scoreWolf(round: PublicRound, match: WolfMatch, balls: ScoredBal
 
   return {
     kind: 'wolf',
-    matchId: match.id,
     match,
     balls,
     holesCounted: holes.length,

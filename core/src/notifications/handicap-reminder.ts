@@ -1,12 +1,12 @@
 import type { User } from '../accounts';
 import { createRange } from '../collections';
+import { DAY_MS } from '../dates';
 import { formatHandicapIndex } from '../handicaps/handicap-index';
 import type { ScheduledNotification } from './notification';
 
 export const HANDICAP_REMINDER_KIND = 'handicapReminder';
 export const HANDICAP_REMINDER_PATH = '/profile';
 
-const DAY_MS = 24 * 60 * 60_000;
 const UPCOMING_REMINDER_COUNT = 12;
 
 type ReminderSettings = Pick<User, 'handicapIndex' | 'handicapUpdatedAt' | 'reminderDays'>;

@@ -1,14 +1,12 @@
-import { getItem, requireDefined } from '../collections';
-import { formatBetMargin, getOverallBet } from '../formats/bets';
+import { getItem } from '../collections';
+import { countMatchHoles, formatBetMargin, getOverallBet } from '../formats/bets';
 import type { MatchPlayResult, MatchResult, RoundResult } from '../formats/result';
+import { NET_DOUBLE_BOGEY } from '../formats/scored-ball';
 import { allocateStrokes } from '../handicaps/stroke-allocation';
-import { getGrossScores } from '../rounds/ball';
 import { getMatchPlayerIds, type Format } from '../rounds/match';
-import { createPlayerCards, type PlayerCard } from '../rounds/player-card';
+import { createPlayerCards, getPlayerCard, type PlayerCard } from '../rounds/player-card';
 import { PICKED_UP, type Round, type RoundPlayer } from '../rounds/round';
 import { getScoring, type Scoring } from './margins';
-
-const NET_DOUBLE_BOGEY = 2;
 
 /** Totals of a player's own ball. A pick-up counts as net double bogey. */
 export interface CardTotals {
@@ -57,10 +55,10 @@ export function isCountedResult(result: MatchResult): boolean {
   return result.isFinal && !result.isVoid;
 }
 
-function sumCard(round: Round, { player, pars, holeRanks, courseHandicap }: PlayerCard): CardTotals {
+function sumCard({ grossScores, pars, holeRanks, courseHandicap }: PlayerCard): CardTotals {
   const strokes = allocateStrokes(courseHandicap, holeRanks);
   const totals = { holeCount: 0, gross: 0, net: 0, birdieCount: 0 };
-  getGrossScores(round, player.id).forEach((entered, holeIndex) => {
+  grossScores.forEach((entered, holeIndex) => {
     if (entered === null) return;
     const par = getItem(pars, holeIndex);
     const gross = entered === PICKED_UP ? par + NET_DOUBLE_BOGEY + getItem(strokes, holeIndex) : entered;
@@ -73,10 +71,10 @@ function sumCard(round: Round, { player, pars, holeRanks, courseHandicap }: Play
 }
 
 /** `sign` is 1 for the first side and −1 for the second. Holes played after every bet was decided do not count. */
-function getMatchPlayResult(result: MatchPlayResult, sign: number, isConceded: boolean): TeamResult {
+function getMatchPlayResult(result: MatchPlayResult, sign: number): TeamResult {
   const bet = getOverallBet(result.bets);
-  const endIndex = Math.max(...result.bets.map((anyBet) => anyBet.endIndex - anyBet.holesLeft));
-  const isDecidedByConcession = isConceded && !bet.isDecided;
+  const endIndex = countMatchHoles(result.bets);
+  const isDecidedByConcession = result.concession !== null && !bet.isDecided;
   return {
     rank: bet.payout === -sign ? 2 : 1,
     total: isDecidedByConcession ? null : Math.max(bet.lead * sign, 0),
@@ -85,7 +83,7 @@ function getMatchPlayResult(result: MatchPlayResult, sign: number, isConceded: b
   };
 }
 
-function listTeamResults(round: Round, result: MatchResult): (TeamResult & { playerIds: string[] })[] {
+function listTeamResults(result: MatchResult): (TeamResult & { playerIds: string[] })[] {
   if (result.kind === 'ranked') {
     return result.standings.map(({ playerIds, rank, total, isWithdrawn, hasPickUp }) => {
       const isRankedByTotal = !isWithdrawn && (result.match.format === 'stableford' || !hasPickUp);
@@ -94,18 +92,17 @@ function listTeamResults(round: Round, result: MatchResult): (TeamResult & { pla
   }
   if ('standings' in result) return result.standings.map(({ playerIds, rank, total }) => ({ playerIds, rank, total }));
 
-  const isConceded = round.concessions.some(({ matchId }) => matchId === result.matchId);
   return result.match.sides.map((playerIds, sideIndex) => {
     const sign = sideIndex === 0 ? 1 : -1;
-    if (result.kind === 'matchPlay') return { playerIds, ...getMatchPlayResult(result, sign, isConceded) };
+    if (result.kind === 'matchPlay') return { playerIds, ...getMatchPlayResult(result, sign) };
     return { playerIds, rank: result.margin * sign < 0 ? 2 : 1, total: Math.max(result.margin * sign, 0) };
   });
 }
 
 /** Returns the entries by player id. */
-function createMatchEntries(round: Round, result: MatchResult, index: number): Map<string, MatchEntry> {
+function createMatchEntries(result: MatchResult, index: number): Map<string, MatchEntry> {
   const { match } = result;
-  const teams = listTeamResults(round, result);
+  const teams = listTeamResults(result);
   const leaderOutcome = teams.filter(({ rank }) => rank === 1).length === 1 ? 1 : 0;
   const playerCount = getMatchPlayerIds(match).length;
   const entries = new Map<string, MatchEntry>();
@@ -129,7 +126,7 @@ function createMatchEntries(round: Round, result: MatchResult, index: number): M
 export function createRoundEntries(round: Round, result: RoundResult): Map<string, RoundEntry> {
   const entries = new Map<string, RoundEntry>();
   const countedMatches = result.matches.flatMap((matchResult, index) =>
-    isCountedResult(matchResult) ? [createMatchEntries(round, matchResult, index)] : [],
+    isCountedResult(matchResult) ? [createMatchEntries(matchResult, index)] : [],
   );
   if (countedMatches.length === 0) return entries;
 
@@ -138,7 +135,7 @@ export function createRoundEntries(round: Round, result: RoundResult): Map<strin
     const personId = findPersonId(player);
     const matches = countedMatches.flatMap((matchEntries) => matchEntries.get(player.id) ?? []);
     if (personId === null || matches.length === 0) continue;
-    entries.set(personId, { card: sumCard(round, requireDefined(cards.get(player.id), 'a player’s card')), matches });
+    entries.set(personId, { card: sumCard(getPlayerCard(cards, player.id)), matches });
   }
   return entries;
 }

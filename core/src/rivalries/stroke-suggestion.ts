@@ -2,7 +2,7 @@ import { getItem, requireDefined, sumNumbers } from '../collections';
 import { scoreRound } from '../formats/score-round';
 import { createScoredBalls, type ScoredBall } from '../formats/scored-ball';
 import { allocateStrokes } from '../handicaps/stroke-allocation';
-import { createPlayerCards, type PlayerCard } from '../rounds/player-card';
+import { createPlayerCards, getPlayerCard, type PlayerCard } from '../rounds/player-card';
 import { getPlayer, type Cell, type Round } from '../rounds/round';
 import { countOutcomes, listSharedMatches, type Meeting, type WinRecord } from './meetings';
 import { createRoundEntries, findPersonId } from './round-entry';
@@ -47,7 +47,7 @@ function adjustCells(
   ball: ScoredBall,
   strokeChange: number,
 ): Record<number, Cell> {
-  const { holeRanks } = requireDefined(cards.get(getItem(ball.playerIds, 0)), 'the card of a match player');
+  const { holeRanks } = getPlayerCard(cards, getItem(ball.playerIds, 0));
   const strokes = allocateStrokes(ball.strokeCount + strokeChange, holeRanks);
   const cells = { ...round.scores[ball.id] };
   round.holes.forEach((hole, holeIndex) => {

@@ -1,26 +1,20 @@
-import { createRange } from '../collections';
+import { splitEvenly } from '../collections';
 import { PLAYERS_PER_GROUP } from '../limits';
 import { createMatch, getMatchPlayerIds, type Format, type Match } from './match';
 import { findMatchError, MAX_WOLF_PLAYERS } from './match-validation';
 
-/** Splits `playerIds` in order into `sideCount` sides whose sizes differ by at most one. */
-export function splitIntoSides(playerIds: readonly string[], sideCount: number): string[][] {
-  const getBoundary = (sideIndex: number): number => Math.ceil((sideIndex * playerIds.length) / sideCount);
-  return createRange(0, sideCount - 1).map((index) => playerIds.slice(getBoundary(index), getBoundary(index + 1)));
-}
-
 function createDefaultSides(format: Format, playerIds: readonly string[]): string[][] {
   switch (format) {
     case 'singles':
-      return splitIntoSides(playerIds.slice(0, 2), 2);
+      return splitEvenly(playerIds.slice(0, 2), 2);
     case 'bestBall':
     case 'nassau':
     case 'alternateShot':
     case 'vegas':
-      return splitIntoSides(playerIds.slice(0, PLAYERS_PER_GROUP), 2);
+      return splitEvenly(playerIds.slice(0, PLAYERS_PER_GROUP), 2);
     case 'scramble':
     case 'shamble':
-      return splitIntoSides(playerIds, Math.max(2, Math.ceil(playerIds.length / PLAYERS_PER_GROUP)));
+      return splitEvenly(playerIds, Math.max(2, Math.ceil(playerIds.length / PLAYERS_PER_GROUP)));
     case 'wolf':
       return [playerIds.slice(0, playerIds.length > MAX_WOLF_PLAYERS ? PLAYERS_PER_GROUP : MAX_WOLF_PLAYERS)];
     case 'skins':

@@ -1,4 +1,4 @@
-import { getItem, sumNumbers } from '../collections';
+import { getItem, requireDefined, sumNumbers } from '../collections';
 import type { Tee } from '../courses/tee';
 import { COURSE_HANDICAP_DENOMINATOR, getCourseHandicapNumerator, roundFraction } from '../handicaps/course-handicap';
 import { rankHoleHandicaps } from '../handicaps/stroke-allocation';
@@ -47,4 +47,8 @@ export function createPlayerCards(round: PublicRound): Map<string, PlayerCard> {
     });
   }
   return cards;
+}
+
+export function getPlayerCard(cards: ReadonlyMap<string, PlayerCard>, playerId: string): PlayerCard {
+  return requireDefined(cards.get(playerId), 'the card of playerId');
 }

@@ -1,7 +1,7 @@
 import { requireDefined } from '../collections';
 import type { Match } from './match';
 import type { PlayerCandidate } from './new-player';
-import type { Round, RoundPlayer, RoundSetup } from './round';
+import { isSamePerson, type Round, type RoundSetup } from './round';
 import type { RoundSummary } from './summary';
 
 interface RematchOptions {
@@ -9,11 +9,6 @@ interface RematchOptions {
   /** People at their current names and handicaps. Other players keep those of `round`. */
   candidates: readonly PlayerCandidate[];
   createId(): string;
-}
-
-function isSamePerson(player: RoundPlayer, candidate: PlayerCandidate): boolean {
-  if (player.userId !== null) return player.userId === candidate.userId;
-  return player.guestId !== null && player.guestId === candidate.guestId;
 }
 
 /** Returns a started round with the people, course, holes and matches of `round`, outside any event. */

@@ -98,6 +98,8 @@ export interface Concession {
   side: Side;
   /** Holes counted when the side conceded; holes scored later for other games do not count. */
   holesCounted: number;
+  /** Milliseconds since the Unix epoch, on the server's clock. */
+  concededAt: number;
 }
 
 export interface Cell {
@@ -137,6 +139,10 @@ export interface Round extends PublicRound {
   players: RoundPlayer[];
 }
 
+export function createUnplayedRound(setup: RoundSetup): Omit<Round, 'id' | 'ownerId'> {
+  return { ...setup, scores: {}, presses: [], wolfPicks: [], concessions: [], ending: null };
+}
+
 export function getPlayer<RoundMember extends Player>(
   round: { players: RoundMember[] },
   playerId: string,
@@ -153,6 +159,15 @@ export function getPlayerNames(round: PublicRound, playerIds: readonly string[])
 
 export function findUserPlayer(round: Round, userId: string): RoundPlayer | undefined {
   return round.players.find((player) => player.userId === userId);
+}
+
+type PersonIds = Pick<RoundPlayer, 'userId' | 'guestId'>;
+
+export function isSamePerson(first: PersonIds, second: PersonIds): boolean {
+  return (
+    (first.userId !== null && first.userId === second.userId) ||
+    (first.guestId !== null && first.guestId === second.guestId)
+  );
 }
 
 export function getTee(round: Pick<PublicRound, 'tees'>, teeId: string): Tee {

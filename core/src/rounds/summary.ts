@@ -1,4 +1,3 @@
-import { getItem } from '../collections';
 import type { Points, RoundResult, RoundStatus } from '../formats/result';
 import { describeRoundWinner, hasOverallWinner } from '../formats/text/standing-text';
 import { findPlayerSide, getMatchPlayerIds, getMatchTitle, type Side } from './match';
@@ -30,19 +29,15 @@ export interface RoundSummary {
 }
 
 export function summarizeRound(round: Round, result: RoundResult): RoundSummary {
-  const matches = round.matches.map((match, index): MatchSummary => {
-    const { headline, isFinal, leaderIds } = getItem(result.matches, index);
-    const leadingSide = findPlayerSide(match, leaderIds[0]);
-    return {
-      id: match.id,
-      title: getMatchTitle(match),
-      playerIds: getMatchPlayerIds(match),
-      headline,
-      isFinal,
-      leaderIds,
-      leadingSide,
-    };
-  });
+  const matches = result.matches.map(({ match, headline, isFinal, leaderIds }): MatchSummary => ({
+    id: match.id,
+    title: getMatchTitle(match),
+    playerIds: getMatchPlayerIds(match),
+    headline,
+    isFinal,
+    leaderIds,
+    leadingSide: findPlayerSide(match, leaderIds[0]),
+  }));
   return {
     id: round.id,
     courseName: round.courseName,

@@ -1,5 +1,6 @@
 import type { GolfEvent } from '../events/event';
-import { joinWords, spellCount } from '../stories/phrasing';
+import { joinWords } from '../format-text';
+import { spellCount } from '../stories/phrasing';
 import { listCupMatches, type Cup, type CupTeam, type OrderedCupMatch } from './cup';
 import type { ScheduledRound } from './table';
 import { describeEventPoints, formatEventPoints, roundEventPoints } from './tally';

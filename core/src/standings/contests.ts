@@ -1,7 +1,6 @@
+import { countBetHoles } from '../formats/bets';
 import type { Bet, MatchResult } from '../formats/result';
-import { NOT_STARTED } from '../formats/ranking';
 import type { EventSettings } from '../events/settings';
-import type { Match } from '../rounds/match';
 import type { PublicRound } from '../rounds/round';
 
 export interface Entrant {
@@ -23,8 +22,9 @@ function rankSides(sides: readonly string[][], lead: number): Entrant[] {
   return sides.map((playerIds, index) => ({ playerIds, rank: (index === 0 ? lead : -lead) < 0 ? 2 : 1 }));
 }
 
-export function countBetHoles(bet: Bet): number {
-  return bet.endIndex - bet.startIndex - bet.holesLeft;
+export function isMatchStarted(result: MatchResult): boolean {
+  if (result.kind === 'ranked') return result.standings.some((standing) => standing.holesPlayed > 0);
+  return result.holesCounted > 0;
 }
 
 /** A conceded bet has a payout even when none of its holes was played. */
@@ -37,14 +37,14 @@ function isBetVoid(round: PublicRound, bet: Bet): boolean {
   return round.ending === 'void' || !isBetStarted(bet);
 }
 
-/** Lists the contests of `match`, without presses and without anything void. */
+/** Lists the contests of a match, without presses and without anything void. */
 export function listContests(
   round: PublicRound,
-  match: Match,
+
   result: MatchResult,
   nassauCounting: EventSettings['nassauCounting'],
 ): Contest[] {
-  const sides = 'sides' in match ? match.sides : [];
+  const sides = 'sides' in result.match ? result.match.sides : [];
   if (result.kind === 'matchPlay') {
     return result.bets
       .filter((bet) => bet.origin === 'original' && (nassauCounting === 'eachBet' || bet.segment === 'overall'))
@@ -53,5 +53,5 @@ export function listContests(
   }
   if (result.isVoid) return [];
   const entrants = result.kind === 'vegas' ? rankSides(sides, result.margin) : result.standings;
-  return [{ entrants, isStarted: result.headline !== NOT_STARTED, bet: null }];
+  return [{ entrants, isStarted: isMatchStarted(result), bet: null }];
 }

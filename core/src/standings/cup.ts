@@ -1,6 +1,6 @@
 import { getItem, requireDefined, sumNumbers } from '../collections';
 import type { GolfEvent } from '../events/event';
-import type { Chance } from '../win-chance/hole-chance';
+import { convolveChances, type Chance } from '../win-chance/chance';
 import type { EventMatch } from './event-match';
 import type { CupMatch } from './round-result';
 import type { ScheduledRound, StandingsRow } from './table';
@@ -51,31 +51,6 @@ export function listCupMatches(rounds: readonly ScheduledRound[]): OrderedCupMat
   );
 }
 
-/** Convolves independent contests into the exact distribution of the first team's final lead in wins. */
-export function getCupChance(lead: number, contestChances: readonly Chance[]): Chance {
-  // After n contests, index i is the probability that the lead has changed by i − n.
-  const probabilities = new Float64Array(2 * contestChances.length + 1);
-  probabilities[0] = 1;
-  for (const [contestIndex, { win, halve, lose }] of contestChances.entries()) {
-    let oneBelow = 0;
-    let twoBelow = 0;
-    for (let index = 0; index <= 2 * contestIndex + 2; index++) {
-      const current = probabilities[index] ?? 0;
-      probabilities[index] = current * lose + oneBelow * halve + twoBelow * win;
-      twoBelow = oneBelow;
-      oneBelow = current;
-    }
-  }
-  const chance: Chance = { win: 0, halve: 0, lose: 0 };
-  for (const [index, probability] of probabilities.entries()) {
-    const finalLead = lead + index - contestChances.length;
-    if (finalLead > 0) chance.win += probability;
-    else if (finalLead === 0) chance.halve += probability;
-    else chance.lose += probability;
-  }
-  return chance;
-}
-
 /** `sign` is 1 for the first team and −1 for the second. */
 function countContestsWon(contests: CupMatch['contests'], sign: number): number {
   return sumNumbers(contests.map(({ outcome }) => (outcome * sign + 1) / 2));
@@ -90,7 +65,7 @@ export function createCup(event: GolfEvent, rounds: readonly ScheduledRound[], t
   const contestsToWin = (contestCount + 1) / 2;
   const unplannedRoundCount = rounds.filter((round) => round.matches.length === 0 && !round.isComplete).length;
   const isPlanned = unplannedRoundCount === 0 && contestCount > 0;
-  const { win, halve, lose } = getCupChance(
+  const { win, halve, lose } = convolveChances(
     sumNumbers(finalContests.map((contest) => contest.outcome)),
     openContests.map((contest) => contest.chance ?? EVEN_CHANCE),
   );

@@ -1,10 +1,9 @@
 import { joinNames } from '../format-text';
-import { formatBetMargin, getOverallBet } from '../formats/bets';
-import { NOT_STARTED } from '../formats/ranking';
+import { countBetHoles, formatBetMargin, getOverallBet } from '../formats/bets';
 import type { MatchPlayResult, MatchResult } from '../formats/result';
-import { getMatchTitle, type Match } from '../rounds/match';
+import { getMatchTitle } from '../rounds/match';
 import { getPlayerNames, type PublicRound } from '../rounds/round';
-import { countBetHoles } from './contests';
+import { isMatchStarted } from './contests';
 import { listTeamIds, type MembersByPlayerId } from './outcomes';
 
 export type PlayState = 'upcoming' | 'live' | 'final';
@@ -34,16 +33,15 @@ export interface EventMatch {
 
 function getMatchState(result: MatchResult): PlayState {
   if (result.isFinal) return 'final';
-  return result.headline === NOT_STARTED ? 'upcoming' : 'live';
+  return isMatchStarted(result) ? 'live' : 'upcoming';
 }
 
-function formatMargin(round: PublicRound, result: MatchResult): string | null {
+function formatMargin(result: MatchResult): string | null {
   if (result.leaderIds.length === 0) return null;
   if (result.kind === 'vegas') return `by ${Math.abs(result.margin)}`;
   if (result.kind !== 'matchPlay') return null;
   const bet = getOverallBet(result.bets);
-  const isConceded = !bet.isDecided && round.concessions.some(({ matchId }) => matchId === result.matchId);
-  return isConceded ? null : formatBetMargin(bet);
+  return result.concession && !bet.isDecided ? null : formatBetMargin(bet);
 }
 
 function getDeficitOvercome({ bets, holeOutcomes }: MatchPlayResult): number {
@@ -59,10 +57,11 @@ function getDeficitOvercome({ bets, holeOutcomes }: MatchPlayResult): number {
 
 export function createEventMatch(
   round: PublicRound,
-  match: Match,
+
   result: MatchResult,
   members: MembersByPlayerId,
 ): EventMatch {
+  const { match } = result;
   const sides = 'sides' in match && match.sides.length === 2 ? match.sides : [];
   const isMatchPlay = result.kind === 'matchPlay';
   return {
@@ -79,7 +78,7 @@ export function createEventMatch(
         isLeading: playerIds.some((playerId) => result.leaderIds.includes(playerId)),
       };
     }),
-    margin: formatMargin(round, result),
+    margin: formatMargin(result),
     holesPlayed: isMatchPlay ? countBetHoles(getOverallBet(result.bets)) : result.holesCounted,
     deficitOvercome: isMatchPlay ? getDeficitOvercome(result) : 0,
   };

@@ -1,6 +1,7 @@
 import { getItem, sumNumbers } from '../collections';
 import type { GolfEvent } from '../events/event';
-import { joinWords, spellCount, spellNumber } from '../stories/phrasing';
+import { joinWords } from '../format-text';
+import { spellCount, spellNumber } from '../stories/phrasing';
 import { listCupMatches, type Cup } from './cup';
 import type { EventMatch } from './event-match';
 import { foldCompetitor, type ScheduledRound, type StandingsRow } from './table';

@@ -1,6 +1,6 @@
 export type { Cup, CupTeam } from './cup';
 export type { EventMatch, EventMatchSide, PlayState } from './event-match';
-export { createUnplayedRound, scoreEventRound, type EventRoundResult } from './round-result';
+export { scoreEventRound, type EventRoundResult } from './round-result';
 export * from './standings';
 export type { ScheduledRound, StandingsEntry, StandingsRow } from './table';
 export { describeEventPoints, formatEventPoints, type Tally } from './tally';

@@ -1,5 +1,5 @@
 import { getItem } from '../collections';
-import { rankRows } from '../formats/ranking';
+import { rankWithdrawnLast } from '../formats/ranking';
 import type { RankedResult } from '../formats/result';
 import { STABLEFORD_RULES } from '../formats/stableford';
 import type { MembersByPlayerId } from './outcomes';
@@ -34,11 +34,7 @@ export function tallyStableford(
   members: MembersByPlayerId,
   bonuses: readonly number[],
 ): RoundTallies {
-  const rankedCards = rankRows(listCards(results, members), (left, right) =>
-    left.isWithdrawn || right.isWithdrawn
-      ? Number(left.isWithdrawn) - Number(right.isWithdrawn)
-      : right.total - left.total,
-  );
+  const rankedCards = rankWithdrawnLast(listCards(results, members), (left, right) => right.total - left.total);
   return Object.fromEntries(
     rankedCards.map(({ memberId, total, rank }) => [
       memberId,

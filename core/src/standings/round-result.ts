@@ -1,17 +1,20 @@
 import { getItem } from '../collections';
 import type { GolfEvent } from '../events/event';
 import { mapPlayersToMembers } from '../events/round-setup';
+import { countMatchHoles } from '../formats/bets';
 import type { MatchResult } from '../formats/result';
 import { scoreRound } from '../formats/score-round';
-import type { Match } from '../rounds/match';
-import type { PublicRound, Round, RoundSetup } from '../rounds/round';
+import type { PublicRound, Round } from '../rounds/round';
 import { getBetChance } from '../win-chance/bet-chance';
-import type { Chance } from '../win-chance/hole-chance';
+import type { Chance } from '../win-chance/chance';
 import { listContests, type Contest } from './contests';
 import { createEventMatch, type EventMatch } from './event-match';
 import { getMemberOutcomes, getTeamOutcomes, listTeamIds, tallyOutcomes, type MembersByPlayerId } from './outcomes';
 import { tallyStableford } from './points-race';
 import type { RoundTallies } from './tally';
+
+/** Finite, because results are stored as JSON. */
+const UNFINISHED_TIME = Number.MAX_SAFE_INTEGER;
 
 type EventRound = PublicRound & Pick<Round, 'players'>;
 
@@ -43,17 +46,12 @@ export interface EventRoundResult {
 }
 
 interface CountedMatch {
-  match: Match;
   result: MatchResult;
   contests: Contest[];
 }
 
 export function isCupEvent({ scoringMode, teams, winPts }: GolfEvent): boolean {
   return scoringMode === 'teamMatch' && teams.length === 2 && winPts > 0;
-}
-
-export function createUnplayedRound(setup: RoundSetup): EventRound {
-  return { ...setup, scores: {}, presses: [], wolfPicks: [], concessions: [], ending: null };
 }
 
 function tallyMatches(
@@ -63,8 +61,8 @@ function tallyMatches(
   isIncluded: (result: MatchResult) => boolean,
 ): RoundTallies {
   if (event.scoringMode === 'pointsRace') {
-    const results = matches.flatMap(({ match, result }) =>
-      match.format === 'stableford' && result.kind === 'ranked' && !result.isVoid ? result : [],
+    const results = matches.flatMap(({ result }) =>
+      result.match.format === 'stableford' && result.kind === 'ranked' && !result.isVoid ? result : [],
     );
     // Bonuses rank the whole field, so they wait for every Stableford match of the round.
     return tallyStableford(results.filter(isIncluded), members, results.every(isIncluded) ? event.bonuses : []);
@@ -78,29 +76,24 @@ function tallyMatches(
   );
 }
 
-/** Returns when the match's last counted hole was entered. A match stopped by the round's early end sorts last. */
+/** Returns when the match's last counted hole was entered, or when it was conceded. Any other match sorts last. */
 function getFinishTime(round: PublicRound, result: MatchResult): number {
-  const bets = result.kind === 'matchPlay' ? result.bets : null;
-  const holeCount = bets
-    ? Math.min(result.holesCounted, Math.max(...bets.map((bet) => bet.endIndex - bet.holesLeft)))
-    : result.holesCounted;
-  const isPlayedOut = bets ? bets.every((bet) => bet.isDecided) : holeCount === round.holes.length;
-  const isConceded = round.concessions.some(({ matchId }) => matchId === result.matchId);
-  if (!isPlayedOut && !isConceded) return Number.MAX_SAFE_INTEGER;
-  if (holeCount === 0) return 0;
-  const lastHole = getItem(round.holes, holeCount - 1);
+  const isMatchPlay = result.kind === 'matchPlay';
+  if (isMatchPlay && result.bets.some((bet) => !bet.isDecided)) return result.concession?.concededAt ?? UNFINISHED_TIME;
+  if (!isMatchPlay && result.holesCounted < round.holes.length) return UNFINISHED_TIME;
+  const lastHole = getItem(round.holes, (isMatchPlay ? countMatchHoles(result.bets) : result.holesCounted) - 1);
   return Math.max(...result.balls.map((ball) => round.scores[ball.id]?.[lastHole]?.updatedAt ?? 0));
 }
 
 function createCupMatch(
   round: PublicRound,
-  { match, result, contests }: CountedMatch,
+  { result, contests }: CountedMatch,
   members: MembersByPlayerId,
   firstTeamId: string,
 ): CupMatch {
   const getChance = ({ bet, entrants }: Contest): Chance | null => {
-    if (result.isFinal || bet === null || result.kind !== 'matchPlay' || !('nassau' in match)) return null;
-    const chance = getBetChance(round, match, result, bet);
+    if (result.isFinal || bet === null || result.kind !== 'matchPlay') return null;
+    const chance = getBetChance(round, result, bet);
     const isFirstSide = listTeamIds(getItem(entrants, 0).playerIds, members).includes(firstTeamId);
     return isFirstSide ? chance : { win: chance.lose, halve: chance.halve, lose: chance.win };
   };
@@ -117,11 +110,10 @@ function createCupMatch(
 export function scoreEventRound(event: GolfEvent, round: EventRound): EventRoundResult {
   const members = mapPlayersToMembers(event, round);
   const roundResult = scoreRound(round);
-  const countedMatches = round.matches.flatMap((match, index) => {
-    const result = getItem(roundResult.matches, index);
-    return match.isSide ? [] : { match, result, contests: listContests(round, match, result, event.nassauCounting) };
-  });
-  const matches = countedMatches.map(({ match, result }) => createEventMatch(round, match, result, members));
+  const countedMatches = roundResult.matches
+    .filter((result) => !result.match.isSide)
+    .map((result) => ({ result, contests: listContests(round, result, event.nassauCounting) }));
+  const matches = countedMatches.map(({ result }) => createEventMatch(round, result, members));
   const hasLiveMatch = matches.some((match) => match.state === 'live');
   return {
     courseName: round.courseName,

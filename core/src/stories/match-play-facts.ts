@@ -1,5 +1,5 @@
 import { getItem } from '../collections';
-import { getOverallBet } from '../formats/bets';
+import { countBetHoles, getOverallBet } from '../formats/bets';
 import type { Bet, MatchPlayResult } from '../formats/result';
 import { getSideBalls, type ScoredBall } from '../formats/scored-ball';
 import { MARGIN_SCALES } from '../rivalries/margins';
@@ -47,9 +47,7 @@ function countLeadChanges(leads: readonly number[]): number {
 
 function getPlot(round: PublicRound, result: MatchPlayResult, bet: Bet, largestDeficit: number): MatchPlayPlot {
   if (result.isVoid) return 'void';
-  if (!bet.isDecided) {
-    return round.concessions.some(({ matchId }) => matchId === result.matchId) ? 'conceded' : 'settled';
-  }
+  if (!bet.isDecided) return result.concession ? 'conceded' : 'settled';
   if (bet.lead === 0) return 'halved';
   if (largestDeficit >= COMEBACK_DEFICIT) return 'comeback';
   if (bet.holesLeft === 0) return 'lastHole';
@@ -59,7 +57,7 @@ function getPlot(round: PublicRound, result: MatchPlayResult, bet: Bet, largestD
 
 export function getMatchPlayFacts(round: PublicRound, result: MatchPlayResult): MatchPlayFacts {
   const bet = getOverallBet(result.bets);
-  const holesPlayed = bet.endIndex - bet.holesLeft;
+  const holesPlayed = countBetHoles(bet);
   const firstSideLeads = listLeads(result.holeOutcomes.slice(0, holesPlayed));
   const lastNonZeroLead = firstSideLeads.filter((lead) => lead !== 0).pop() ?? -1;
   const isFirstSide = (bet.payout || bet.lead || -lastNonZeroLead) > 0;

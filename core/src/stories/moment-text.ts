@@ -1,8 +1,9 @@
 import { createRange, getItem } from '../collections';
+import { joinWords } from '../format-text';
 import { COMEBACK_DEFICIT, type MatchPlayFacts, type StorySide } from './match-play-facts';
 import type { Moment } from './match-play-moments';
 import { capitalizeScore, conjugateWas, describeCountingScore, type Narrator } from './narrator';
-import { capitalizeFirst, formatOrdinal, joinWords, spellNumber } from './phrasing';
+import { capitalizeFirst, formatOrdinal, spellNumber } from './phrasing';
 
 const MAX_LISTED_HOLE_COUNT = 3;
 

@@ -1,7 +1,8 @@
 import { getItem } from '../collections';
+import { joinWords } from '../format-text';
 import { OUT_OF_HOLE, type ScoredBall } from '../formats/scored-ball';
 import type { PublicRound } from '../rounds/round';
-import { createPhrasePicker, formatOrdinal, joinWords, type PhrasePicker } from './phrasing';
+import { createPhrasePicker, formatOrdinal, type PhrasePicker } from './phrasing';
 import { getShortName } from './short-name';
 
 const SCORE_NAMES: Record<number, string> = {

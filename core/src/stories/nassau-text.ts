@@ -1,8 +1,9 @@
+import { joinWords } from '../format-text';
 import { formatBetMargin } from '../formats/bets';
 import { getLeadingSide } from '../formats/match-play';
 import type { Bet, MatchPlayResult } from '../formats/result';
 import { createSubject, joinSentences, type Narrator } from './narrator';
-import { capitalizeFirst, joinWords, spellNumber } from './phrasing';
+import { capitalizeFirst, spellNumber } from './phrasing';
 
 type SideNamer = (payout: number) => string;
 

@@ -43,12 +43,6 @@ export function spellOrdinal(value: number): string {
   return ORDINAL_WORDS[value - 1] ?? formatOrdinal(value);
 }
 
-/** Joins as "a", "a and b" or "a, b and c". */
-export function joinWords(words: readonly string[]): string {
-  if (words.length <= 2) return words.join(' and ');
-  return `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
-}
-
 export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

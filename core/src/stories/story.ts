@@ -10,10 +10,10 @@ export interface MatchStory extends StoryText {
 
 /** Writes the story of a final match from the card alone. The same card always gives the same text. */
 export function writeMatchStory(round: PublicRound, result: MatchResult): MatchStory {
-  const narrator = createNarrator(round, result.matchId);
+  const narrator = createNarrator(round, result.match.id);
   const { headline, paragraphs } =
     result.kind === 'matchPlay' ? writeMatchPlayStory(narrator, result) : writeTotalsStory(narrator, result);
-  return { matchId: result.matchId, headline, paragraphs: paragraphs.filter(Boolean) };
+  return { matchId: result.match.id, headline, paragraphs: paragraphs.filter(Boolean) };
 }
 
 /** Writes the story of each final match. */

@@ -1,12 +1,13 @@
 import { getItem } from '../collections';
+import { joinWords } from '../format-text';
 import type { SkinsResult, VegasResult, WolfResult } from '../formats/result';
+import { NET_DOUBLE_BOGEY } from '../formats/scored-ball';
 import { createSubject, describeCountingScore, findCountingBall, joinSentences, type Narrator } from './narrator';
-import { capitalizeFirst, joinWords, spellCount, spellNumber } from './phrasing';
+import { capitalizeFirst, spellCount, spellNumber } from './phrasing';
 import type { TotalsFacts, TotalsResult } from './totals-facts';
 
 const MAX_NAMED_COUNT = 3;
 const NET_BIRDIE_POINTS = 3;
-const NET_DOUBLE_BOGEY = 2;
 
 function findIndexOfMax(values: readonly number[]): number {
   return values.indexOf(Math.max(...values));

@@ -1,9 +1,10 @@
 import { getItem } from '../collections';
+import { joinWords } from '../format-text';
 import { MARGIN_SCALES } from '../rivalries/margins';
 import { FORMATS, type Match } from '../rounds/match';
 import type { Lede } from './match-play-lede';
 import { conjugatePresent, type Narrator } from './narrator';
-import { capitalizeFirst, joinWords, spellCount, spellNumber } from './phrasing';
+import { capitalizeFirst, spellCount, spellNumber } from './phrasing';
 import type { Entrant, TotalsFacts } from './totals-facts';
 
 const MAX_NAMED_COUNT = 3;

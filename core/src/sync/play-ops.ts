@@ -50,9 +50,9 @@ export function addPress(round: Round, press: Press): OpResult {
   const match = round.matches.find(({ id }) => id === press.matchId);
   if (!match) return refuseOp(MISSING_MATCH_REASON);
   const result = scoreSingleMatch(round, match);
-  if (!('pressRule' in match) || result.kind !== 'matchPlay') return refuseOp('Only a Nassau can be pressed.');
+  if (result.kind !== 'matchPlay') return refuseOp('Only a Nassau can be pressed.');
 
-  const legalPresses = listLegalPresses(round, match, result, round.holes.indexOf(press.startHole));
+  const legalPresses = listLegalPresses(round, result, round.holes.indexOf(press.startHole));
   if (!legalPresses.some((legal) => isSamePress(legal, press) && legal.bySide === press.bySide)) {
     return refuseOp(
       `That press isn’t open from hole ${press.startHole}. Only the side behind in the newest bet can press.`,
@@ -65,7 +65,7 @@ export function removePress(round: Round, press: Press): OpResult {
   return acceptOp({ ...round, presses: round.presses.filter((other) => !isSamePress(other, press)) });
 }
 
-export function setConcession(round: Round, { matchId, side, holesCounted }: OpOfType<'concede'>): OpResult {
+export function setConcession(round: Round, { matchId, side, holesCounted, updatedAt }: OpOfType<'concede'>): OpResult {
   const match = round.matches.find(({ id }) => id === matchId);
   if (!match) return refuseOp(MISSING_MATCH_REASON);
   if (!('pressRule' in match) || isRankedMatch(match))
@@ -73,6 +73,8 @@ export function setConcession(round: Round, { matchId, side, holesCounted }: OpO
   const otherConcessions = round.concessions.filter((concession) => concession.matchId !== matchId);
   return acceptOp({
     ...round,
-    concessions: side ? [...otherConcessions, { matchId, side, holesCounted }] : otherConcessions,
+    concessions: side
+      ? [...otherConcessions, { matchId, side, holesCounted, concededAt: updatedAt }]
+      : otherConcessions,
   });
 }

@@ -2,7 +2,14 @@ import { getItem, hasDuplicates } from '../collections';
 import { LIMITS } from '../limits';
 import { getMatchPlayerIds, type Match } from '../rounds/match';
 import { findMatchError } from '../rounds/match-validation';
-import { getTee, type Round, type RoundLayout, type RoundPlayer, type RoundSetup } from '../rounds/round';
+import {
+  createUnplayedRound,
+  getTee,
+  type Round,
+  type RoundLayout,
+  type RoundPlayer,
+  type RoundSetup,
+} from '../rounds/round';
 import type { OpOfType } from './op';
 import { acceptOp, refuseOp, type OpResult } from './op-result';
 
@@ -38,16 +45,7 @@ function acceptValidSetup(round: Round): OpResult {
 }
 
 export function createRound(id: string, ownerId: string, setup: RoundSetup): OpResult {
-  return acceptValidSetup({
-    ...setup,
-    id,
-    ownerId,
-    scores: {},
-    presses: [],
-    wolfPicks: [],
-    concessions: [],
-    ending: null,
-  });
+  return acceptValidSetup({ ...createUnplayedRound(setup), id, ownerId });
 }
 
 /** Players whose tee is absent from `layout` move to its first tee. */

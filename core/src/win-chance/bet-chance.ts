@@ -1,9 +1,9 @@
-import { createRange, getItem, sumNumbers } from '../collections';
+import { createRange } from '../collections';
 import { getBetProgress, getOverallBet } from '../formats/bets';
 import type { Bet, MatchPlayResult } from '../formats/result';
-import type { MatchPlayMatch } from '../rounds/match';
 import type { PublicRound } from '../rounds/round';
-import { createCertainChance, listHoleChances, type Chance } from './hole-chance';
+import { convolveChances, createCertainChance, type Chance } from './chance';
+import { listHoleChances } from './hole-chance';
 
 /**
  * No handicap is exact and form varies, by about three strokes a round for each side. These are the three-point
@@ -22,36 +22,13 @@ function applyForm({ win, halve, lose }: Chance, factor: number): Chance {
   return { win: (win * factor) / total, halve: halve / total, lose: lose / factor / total };
 }
 
-/**
- * Returns the exact chance from `lead` over the remaining `holeChances`. Playing on after a close-out cannot change
- * the sign of the lead, so the distribution of the lead after the last hole decides the bet.
- */
-function accumulateHoles(lead: number, holeChances: readonly Chance[]): Chance {
-  // After n holes, index i is the probability that the lead has changed by i − n.
-  let probabilities = [1];
-  for (const { win, halve, lose } of holeChances) {
-    const padded = [0, 0, ...probabilities, 0, 0];
-    probabilities = [];
-    for (let index = 2; index < padded.length; index++) {
-      probabilities.push(
-        getItem(padded, index) * lose + getItem(padded, index - 2) * win + getItem(padded, index - 1) * halve,
-      );
-    }
-  }
-  const levelIndex = holeChances.length - lead;
-  return {
-    win: sumNumbers(probabilities.slice(levelIndex + 1)),
-    halve: getItem(probabilities, levelIndex),
-    lose: sumNumbers(probabilities.slice(0, levelIndex)),
-  };
-}
-
+/** Holes after a close-out cannot change the sign of the lead, so the lead after the last hole decides the bet. */
 function getChanceFromLead(lead: number, holeChances: readonly Chance[]): Chance {
   if (Math.abs(lead) > holeChances.length || holeChances.length === 0) return createCertainChance(lead);
   const chance = { win: 0, halve: 0, lose: 0 };
   for (const { weight, factor } of FORM_SCENARIOS) {
     const scenarioChances = holeChances.map((holeChance) => applyForm(holeChance, factor));
-    const { win, halve, lose } = accumulateHoles(lead, scenarioChances);
+    const { win, halve, lose } = convolveChances(lead, scenarioChances);
     chance.win += weight * win;
     chance.halve += weight * halve;
     chance.lose += weight * lose;
@@ -63,21 +40,21 @@ function getChanceFromLead(lead: number, holeChances: readonly Chance[]): Chance
  * Returns the first side's chance in one of `result.bets`. A bet that is decided, conceded or ended early is certain;
  * a void bet pays neither side, so it is reported as halved.
  */
-export function getBetChance(round: PublicRound, match: MatchPlayMatch, result: MatchPlayResult, bet: Bet): Chance {
+export function getBetChance(round: PublicRound, result: MatchPlayResult, bet: Bet): Chance {
   if (bet.isDecided || result.isFinal) return createCertainChance(bet.payout);
-  const holeChances = listHoleChances(round, match, result.balls, bet.endIndex - bet.holesLeft, bet.endIndex);
+  const holeChances = listHoleChances(round, result.match, result.balls, bet.endIndex - bet.holesLeft, bet.endIndex);
   return getChanceFromLead(bet.lead, holeChances);
 }
 
 /** Reduces `chance` to one figure from 0 to 1, in which a half counts 0.5. */
-export function getExpectedShare({ win, lose }: Chance): number {
+function getExpectedShare({ win, lose }: Chance): number {
   // Rounding removes floating-point error, so that an even match is exactly 0.5.
   return Math.round((0.5 + (win - lose) / 2) * SHARE_PRECISION) / SHARE_PRECISION;
 }
 
 /** Returns the first side's expected share of the overall bet. */
 export function getWinChance(round: PublicRound, result: MatchPlayResult): number {
-  return getExpectedShare(getBetChance(round, result.match, result, getOverallBet(result.bets)));
+  return getExpectedShare(getBetChance(round, result, getOverallBet(result.bets)));
 }
 
 /** Returns the first side's win chance on the first tee and after each hole that counted in the overall bet. */

@@ -1,17 +1,11 @@
-import { getItem, requireDefined } from '../collections';
+import { getItem } from '../collections';
 import { getSideBalls, type ScoredBall } from '../formats/scored-ball';
 import type { MatchPlayMatch } from '../rounds/match';
-import { createPlayerCards, type PlayerCard } from '../rounds/player-card';
+import { createPlayerCards, getPlayerCard, type PlayerCard } from '../rounds/player-card';
 import type { PublicRound } from '../rounds/round';
+import { createCertainChance, type Chance } from './chance';
 import { listMeansToPar } from './expected-score';
 import { createScoreDistribution, LOWEST_TO_PAR, type ScoreDistribution } from './score-distribution';
-
-/** Probabilities for the first side. They sum to 1. */
-export interface Chance {
-  win: number;
-  halve: number;
-  lose: number;
-}
 
 interface BallModel {
   ball: ScoredBall;
@@ -21,11 +15,6 @@ interface BallModel {
 interface NetDistribution {
   lowestScore: number;
   probabilities: ScoreDistribution;
-}
-
-/** Returns the certain chance for `outcome`: positive for a win, negative for a loss, 0 for a half. */
-export function createCertainChance(outcome: number): Chance {
-  return { win: Number(outcome > 0), halve: Number(outcome === 0), lose: Number(outcome < 0) };
 }
 
 function createNetDistribution({ ball, meansToPar }: BallModel, holeIndex: number): NetDistribution {
@@ -83,7 +72,7 @@ function createSideModels(
   return getSideBalls(balls, side)
     .filter((ball) => !ball.isWithdrawn)
     .map((ball) => {
-      const ballCards = ball.playerIds.map((id) => requireDefined(cards.get(id), 'the card of a match player'));
+      const ballCards = ball.playerIds.map((id) => getPlayerCard(cards, id));
       return { ball, meansToPar: listMeansToPar(match, ballCards, side.length) };
     });
 }

@@ -1,3 +1,3 @@
 export * from './bet-chance';
-export type { Chance } from './hole-chance';
+export type { Chance } from './chance';
 export * from './favorite';

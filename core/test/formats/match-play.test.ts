@@ -94,7 +94,7 @@ describe('Nassau', () => {
     ['AA=======B', ['A back 11', 'B overall 11']],
   ])('after %s the available presses are %j', (holeWinners, expected) => {
     const round = createTestRound(NASSAU, createSinglesScores(holeWinners));
-    const presses = listAvailablePresses(round, round.matches[0], scoreFirstMatch(round));
+    const presses = listAvailablePresses(round, scoreFirstMatch(round));
     expect(presses.map((press) => `${press.bySide} ${press.segment} ${press.startHole}`)).toEqual(expected);
   });
 

@@ -35,8 +35,8 @@ export function createSinglesRound(holeWinners, { match = {}, ...options } = {})
 }
 
 export function concedeMatch(round, side) {
-  const [{ matchId, holesCounted }] = scoreRound(round).matches;
-  return { ...round, concessions: [{ matchId, side, holesCounted }] };
+  const [{ match, holesCounted }] = scoreRound(round).matches;
+  return { ...round, concessions: [{ matchId: match.id, side, holesCounted, concededAt: 0 }] };
 }
 
 /** Gives each of `rounds` its index as its id, as the server would store them. */

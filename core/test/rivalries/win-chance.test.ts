@@ -18,7 +18,7 @@ function getChance(round) {
 
 function listBetChances(round) {
   const [result] = scoreRound(round).matches;
-  return result.bets.map((bet) => getBetChance(round, result.match, result, bet));
+  return result.bets.map((bet) => getBetChance(round, result, bet));
 }
 
 const reopenedRoundArbitrary = createFinalRoundArbitrary(MATCH_PLAY_MATCHES).map((round) => ({

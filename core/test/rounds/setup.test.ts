@@ -79,7 +79,7 @@ describe('playing groups', () => {
   });
 
   test('a group lists its own matches, the player’s main match first', () => {
-    const matchIds = listGroupResults(round, scoreRound(round), 2, 'F').map(({ matchId }) => matchId);
+    const matchIds = listGroupResults(round, scoreRound(round), 2, 'F').map(({ match }) => match.id);
     expect(matchIds).toEqual(['own', 'own side match', 'same group']);
   });
 });

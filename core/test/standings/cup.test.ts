@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getCupChance } from '../../src/standings/cup';
+import { convolveChances } from '../../src/win-chance/chance';
 import { createEvent, createRound, foldRounds, HALF, LOSS, playMatch, WIN } from './fixtures';
 
 function playSingles(...holesByMatch) {
@@ -71,7 +71,7 @@ test('the chance of the cup equals an enumeration of every outcome', () => {
   });
   fc.assert(
     fc.property(fc.integer({ min: -8, max: 8 }), fc.array(chanceArbitrary, { maxLength: 7 }), (lead, chances) => {
-      expect(getCupChance(lead, chances).win).toBeCloseTo(enumerateWinChance(lead, chances), 12);
+      expect(convolveChances(lead, chances).win).toBeCloseTo(enumerateWinChance(lead, chances), 12);
     }),
     { seed: 5 },
   );

@@ -1,4 +1,4 @@
-import { createEvent, foldRounds, HALF, LOSS, playMatch, playStableford, WIN } from './fixtures';
+import { createEvent, createRound, foldRounds, HALF, LOSS, playMatch, playStableford, WIN } from './fixtures';
 
 const REDS_WIN = [playMatch('A v X', WIN)];
 const REDS_WIN_TWO = [playMatch('A v X', WIN), playMatch('B v Y', WIN)];
@@ -39,6 +39,18 @@ test('the deciding match is found by finishing time, not by order of play', () =
     playMatch('C v Z', WIN, { enteredAt: 1 }),
   ];
   expect(getCupStory(matches)).toContain('The cup was decided in round 1, when A beat X 10&8.');
+});
+
+test('a conceded match finishes when it is conceded, not at its last score', () => {
+  const matches = [
+    playMatch('A v X', 'WW', { enteredAt: 1 }),
+    playMatch('B v Y', WIN, { enteredAt: 2 }),
+    playMatch('C v Z', WIN, { enteredAt: 3 }),
+  ];
+  const concessions = [{ matchId: 'A v X', side: 'B', holesCounted: 2, concededAt: 4 }];
+  expect(getCupStory(createRound(matches, { concessions }))).toContain(
+    'The cup was decided in round 1, when C beat Z 10&8.',
+  );
 });
 
 test('a Points Race tells of its winner and its best card', () => {

@@ -1,3 +1,4 @@
+import { getEventRoundStatus, scoreRound } from '../../src/index';
 import {
   createEvent,
   createRound,
@@ -93,4 +94,9 @@ describe('individual points', () => {
     const members = createEvent().members.map((member) => ({ ...member, hasLeft: true }));
     expect(getTotals(getMemberRows({ members }, [playMatch('A v X', WIN)]))).toEqual({ A: 1, X: 0 });
   });
+});
+
+test('an unfinished side match does not keep a round live for its event', () => {
+  const round = createRound([playMatch('A v X', WIN), playMatch('B v Y', 'W', { isSide: true })]);
+  expect(getEventRoundStatus(scoreRound(round))).toBe('final');
 });

@@ -12,7 +12,7 @@ export async function writeRivalryParagraphs(db: Knex, { round, result }: Scored
     const rivals = findStoryRivals(round, matchResult);
     if (!rivals) return [];
     const pair: PersonPair = [rivals[0].personId, rivals[1].personId];
-    return { matchId: matchResult.matchId, matchIndex, rivals, pair };
+    return { matchId: matchResult.match.id, matchIndex, rivals, pair };
   });
   const pairsByKey = new Map(subjects.map(({ pair }) => [pair.join(), pair]));
   const histories = await listSharedRounds(db, [...pairsByKey.values()]);

@@ -34,7 +34,7 @@ function getResultsKey(scoredRound: ScoredRound | null): string {
   const finalResults = scoredRound?.result.matches.filter((result) => result.isFinal) ?? [];
   if (!scoredRound || finalResults.length === 0) return '';
   return JSON.stringify([
-    finalResults.map(({ matchId, headline }) => [matchId, headline]),
+    finalResults.map(({ match, headline }) => [match.id, headline]),
     scoredRound.round.players.map((player) => player.name),
   ]);
 }

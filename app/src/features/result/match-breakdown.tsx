@@ -59,7 +59,7 @@ export function MatchBreakdown({ round, matchResult }: MatchViewProps): ReactNod
           <Disclosure
             key={`${bet.segment}:${bet.startHole}`}
             title={getBetTitle(match, bet)}
-            summary={describeBet(round, match, bet)}
+            summary={describeBet(round, matchResult, bet)}
           >
             <HoleReasonList holes={sliceBetHoles(holes, bet)} />
           </Disclosure>

@@ -125,7 +125,7 @@ export function PointsTable({ round, result }: { round: PublicRound; result: Rou
                 <Column gap="sm" style={styles.nested}>
                   {games.map(({ title, points, matchResult }) => (
                     <Disclosure
-                      key={matchResult.matchId}
+                      key={matchResult.match.id}
                       title={title}
                       summary={describeBetTally(round, matchResult) ?? matchResult.headline}
                       trailing={<PointsFigure points={points} variant="heading" />}

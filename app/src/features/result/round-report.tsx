@@ -57,19 +57,19 @@ function WinnerPanel({ round, result }: RoundReportProps): ReactNode {
 function MatchPanels({ round, result, playerId }: RoundReportProps): ReactNode {
   const [openMatchId, setOpenMatchId] = useState<string | null>(null);
   const matchResults = sortResultsForPlayer(result.matches, playerId ?? null);
-  const openResult = matchResults.find(({ matchId }) => matchId === openMatchId);
+  const openResult = matchResults.find(({ match }) => match.id === openMatchId);
   if (matchResults.length === 0) return null;
   return (
     <Column>
       {matchResults.slice(0, MAX_MATCH_PANELS).map((matchResult) => (
-        <MatchPanel key={matchResult.matchId} round={round} matchResult={matchResult} onPress={setOpenMatchId} />
+        <MatchPanel key={matchResult.match.id} round={round} matchResult={matchResult} onPress={setOpenMatchId} />
       ))}
       {matchResults.length > MAX_MATCH_PANELS && (
         <Panel>
           {matchResults.slice(MAX_MATCH_PANELS).map((matchResult) => (
             <MatchRow
-              key={matchResult.matchId}
-              matchId={matchResult.matchId}
+              key={matchResult.match.id}
+              matchId={matchResult.match.id}
               status={createMatchStatus(round, matchResult)}
               onPress={setOpenMatchId}
             />

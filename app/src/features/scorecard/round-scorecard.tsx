@@ -30,7 +30,7 @@ export function RoundScorecard({ round, result, playerId }: RoundScorecardProps)
   const groups = listGroups(round, playerId);
   const group = groups.find((candidate) => candidate === selectedGroup) ?? groups[0] ?? 1;
   const matchResults = listGroupResults(round, result, group, playerId);
-  const matchResult = matchResults.find(({ matchId }) => matchId === selectedMatchId) ?? matchResults[0];
+  const matchResult = matchResults.find(({ match }) => match.id === selectedMatchId) ?? matchResults[0];
   return (
     <Column gap="sm">
       <GroupTabs groups={groups} selectedGroup={group} onSelect={setSelectedGroup} />
@@ -38,7 +38,7 @@ export function RoundScorecard({ round, result, playerId }: RoundScorecardProps)
         <ChoiceGroup
           label="Stroke dots for"
           choices={listMatchChoices(round, matchResults)}
-          value={matchResult?.matchId}
+          value={matchResult?.match.id}
           onChange={setSelectedMatchId}
         />
       )}

@@ -12,7 +12,7 @@ interface MatchActionsProps {
 }
 
 export function PressRemovalActions({ round, matchResult, onSubmit }: MatchActionsProps): ReactNode {
-  const presses = round.presses.filter(({ matchId }) => matchId === matchResult.matchId);
+  const presses = round.presses.filter(({ matchId }) => matchId === matchResult.match.id);
   if (presses.length === 0) return null;
   return (
     <Disclosure title="Take back a press">
@@ -35,9 +35,9 @@ export function PressRemovalActions({ round, matchResult, onSubmit }: MatchActio
 }
 
 export function ConcessionActions({ round, matchResult, onSubmit }: MatchActionsProps): ReactNode {
-  const { match, matchId, holesCounted, isFinal } = matchResult;
-  const concededSide = round.concessions.find((concession) => concession.matchId === matchId)?.side ?? null;
-  const createOp = (side: Side | null): OpPayload => ({ type: 'concede', matchId, side, holesCounted });
+  const { match, concession, holesCounted, isFinal } = matchResult;
+  const concededSide = concession?.side ?? null;
+  const createOp = (side: Side | null): OpPayload => ({ type: 'concede', matchId: match.id, side, holesCounted });
   const setConcededSide = (side: Side | null): void =>
     onSubmit({
       op: createOp(side),

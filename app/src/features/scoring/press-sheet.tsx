@@ -26,7 +26,7 @@ const styles = StyleSheet.create({ explanation: { paddingHorizontal: SPACING.lg,
 export function listPressOptions(round: PublicRound, matchResults: MatchResult[]): PressOption[] {
   return matchResults.flatMap((result) =>
     result.kind === 'matchPlay'
-      ? listAvailablePresses(round, result.match, result).map((press) => ({ match: result.match, press }))
+      ? listAvailablePresses(round, result).map((press) => ({ match: result.match, press }))
       : [],
   );
 }

@@ -61,7 +61,7 @@ export function ScoringView({
 
   const [mainResult, ...otherResults] = card.matchResults;
   const [firstBall] = card.balls;
-  const openResult = result.matches.find(({ matchId }) => matchId === openMatchId);
+  const openResult = result.matches.find(({ match }) => match.id === openMatchId);
   const pressOptions = listPressOptions(round, card.matchResults);
   const isGuest = round.players.some(({ id, userId }) => id === myPlayerId && userId === null);
   const isFinal = result.status === 'final';
@@ -71,8 +71,8 @@ export function ScoringView({
     syncedRound.submitOps({ type: 'finish', ending: 'settle' }).then(onShowResult, showError);
   const renderMatchRow = (matchResult: MatchResult): ReactNode => (
     <MatchRow
-      key={matchResult.matchId}
-      matchId={matchResult.matchId}
+      key={matchResult.match.id}
+      matchId={matchResult.match.id}
       status={createMatchStatus(round, matchResult, mainResult && describeWaiting(round, mainResult))}
       onPress={setOpenMatchId}
     />

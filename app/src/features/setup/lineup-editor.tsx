@@ -3,7 +3,7 @@ import {
   getPlayer,
   moveToSide,
   sideSchema,
-  splitIntoSides,
+  splitEvenly,
   type IndividualMatch,
   type Match,
   type MatchPlayMatch,
@@ -93,7 +93,7 @@ function SidesEditor({ players, match, onChange }: LineupEditorProps<MatchPlayMa
           min={2}
           max={maxSideCount}
           onChange={(count) =>
-            onChange({ ...match, sides: splitIntoSides(getMatchPlayerIds(match), count), nassau: false })
+            onChange({ ...match, sides: splitEvenly(getMatchPlayerIds(match), count), nassau: false })
           }
         />
       )}

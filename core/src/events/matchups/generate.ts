@@ -1,11 +1,12 @@
-import { getItem, requireDefined } from '../../collections';
+import { getItem, requireDefined, splitEvenly } from '../../collections';
+import { isSamePerson } from '../../rounds/round';
 import { getEventMember, listCurrentMembers, type GolfEvent } from '../event';
 import { getSideSize, hasSides } from '../event-formats';
 import { normalizePlan, type IdFactory } from '../plan-editing';
 import type { RoundPlan } from '../planned-round';
-import { getPlannedPerson, isSamePerson } from '../round-setup';
+import { getPlannedPerson } from '../round-setup';
 import { getPlanLineup, listMeetings, type Lineup, type Pair } from './figures';
-import { createSidedLineup, createSidelessLineup, splitEvenly } from './lineup';
+import { createSidedLineup, createSidelessLineup } from './lineup';
 import { optimizeSlots } from './optimizer';
 import { RoundRobin } from './round-robin';
 import { createSlot, linkSlots, type Slot, type Tally } from './slots';
@@ -70,7 +71,7 @@ function createDraft(event: GolfEvent, plan: RoundPlan, roundRobin: RoundRobin):
     return { lineup: createSidedLineup([splitEvenly(memberIds, 2)], sideSize), pools: [memberIds] };
 
   const entrantIds = [...new Set(memberIds.map((memberId) => getEntrantId(event, memberId)))];
-  const pairs = roundRobin.dealWeek(entrantIds);
+  const pairs = roundRobin.scheduleWeek(entrantIds);
   // Nobody has a bye on a trip: all teams share one fixture, in which neighbours are matched first.
   const entrantIdsByFixture = event.type === 'season' ? pairs : [[...new Set([...pairs.flat(), ...entrantIds])]];
   const fixtures = entrantIdsByFixture.map((fixtureIds) =>

@@ -1,14 +1,6 @@
-import { createRange, getItem, sumNumbers } from '../../collections';
+import { getItem, splitEvenly, sumNumbers } from '../../collections';
 import { PLAYERS_PER_GROUP } from '../../limits';
 import type { Lineup } from './figures';
-
-/** Splits `items` into `partCount` runs whose lengths differ by at most one, longest first. */
-export function splitEvenly<Item>(items: Item[], partCount: number): Item[][] {
-  const remainingItems = [...items];
-  return createRange(0, partCount - 1).map((index) =>
-    remainingItems.splice(0, Math.ceil(remainingItems.length / (partCount - index))),
-  );
-}
 
 /** Splits each team into sides, making sides smaller until every side can have an opponent from another team. */
 function splitIntoSides<Item>(teams: Item[][], sideSize: number): Item[][][] {

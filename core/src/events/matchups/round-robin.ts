@@ -15,7 +15,7 @@ function createRoundRobin(entrantIds: string[]): Pair<string>[][] {
   });
 }
 
-/** Deals the weeks of a round robin between teams or members, continuing from the fixtures already set. */
+/** Schedules the weeks of a round robin between teams or members, continuing from the fixtures already set. */
 export class RoundRobin {
   private readonly weeks: Pair<string>[][];
   private readonly fixtureCounts = new Map<string, number>();
@@ -33,7 +33,7 @@ export class RoundRobin {
   }
 
   /** Returns the week whose fixtures have been set least often. Entrants whose opponents are absent meet each other. */
-  dealWeek(presentIds: string[]): Pair<string>[] {
+  scheduleWeek(presentIds: string[]): Pair<string>[] {
     const repeatCounts = this.weeks.map((week) => sumNumbers(week.map((pair) => this.countFixtures(pair))));
     const week = this.weeks[repeatCounts.indexOf(Math.min(...repeatCounts))] ?? [];
     const pairs = week.filter((pair) => pair.every((id) => presentIds.includes(id)));

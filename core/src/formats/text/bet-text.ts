@@ -2,7 +2,7 @@ import { formatCount, formatWinners } from '../../format-text';
 import { isNassau, type MatchPlayMatch, type Segment } from '../../rounds/match';
 import { getPlayerNames, type PublicRound } from '../../rounds/round';
 import { formatBetStatus, getLeadingSide } from '../match-play';
-import type { Bet, MatchResult } from '../result';
+import type { Bet, MatchPlayResult, MatchResult } from '../result';
 
 export const SEGMENT_NAMES: Record<Segment, string> = { front: 'Front', back: 'Back', overall: 'Overall' };
 
@@ -15,10 +15,10 @@ export function getBetTitle(match: MatchPlayMatch, bet: Bet): string {
 }
 
 /** Returns the bet's status, and how a concession or an early end settled it. */
-export function describeBet(round: PublicRound, match: MatchPlayMatch, bet: Bet): string {
+export function describeBet(round: PublicRound, { match, concession }: MatchPlayResult, bet: Bet): string {
   const status = formatBetStatus(round, match, bet);
   if (bet.isDecided) return status;
-  if (round.concessions.some(({ matchId }) => matchId === match.id)) {
+  if (concession) {
     return `${formatWinners(getPlayerNames(round, getLeadingSide(match.sides, bet.payout)))} by concession`;
   }
   if (round.ending === null) return status;

@@ -60,12 +60,12 @@ function describeVegasStake(round: PublicRound, { match, margin }: VegasResult):
 
 /** Players may be on different holes, so the text names the gap at the top instead of a hole. */
 function describeRankedStake(round: PublicRound, { match, standings, holesCounted }: RankedResult): string {
-  const [leader, chaser] = [getItem(standings, 0), getItem(standings, 1)];
+  const [leader, runnerUp] = [getItem(standings, 0), getItem(standings, 1)];
   const holesLeftText = `${round.holes.length - holesCounted} to play`;
-  if (chaser.isWithdrawn || (isScoredToPar(match) && chaser.hasPickUp !== leader.hasPickUp)) return holesLeftText;
-  if (chaser.rank === 1) return `The next hole is for the lead, ${holesLeftText}`;
-  const gapText = formatCount(Math.abs(chaser.total - leader.total), isScoredToPar(match) ? 'shot' : 'point');
-  return `${joinNames(getPlayerNames(round, chaser.playerIds))} ${gapText} back, ${holesLeftText}`;
+  if (runnerUp.isWithdrawn || (isScoredToPar(match) && runnerUp.hasPickUp !== leader.hasPickUp)) return holesLeftText;
+  if (runnerUp.rank === 1) return `The next hole is for the lead, ${holesLeftText}`;
+  const gapText = formatCount(Math.abs(runnerUp.total - leader.total), isScoredToPar(match) ? 'shot' : 'point');
+  return `${joinNames(getPlayerNames(round, runnerUp.playerIds))} ${gapText} back, ${holesLeftText}`;
 }
 
 /** Says what the next hole is for, as in "Hole 4: 3 skins" or "Hole 9: Sam to win the front". Null once final. */

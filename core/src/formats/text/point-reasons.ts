@@ -27,7 +27,7 @@ function explainBetPoints(round: PublicRound, result: MatchPlayResult, playerId:
   const holes = explainHoles(round, result);
   return result.bets.map((bet) => ({
     title: getBetTitle(match, bet),
-    reason: describeBet(round, match, bet),
+    reason: describeBet(round, result, bet),
     points: settleSides(match.sides, bet.payout, match.stake)[playerId] ?? 0,
     holes: sliceBetHoles(holes, bet),
   }));

@@ -1,10 +1,10 @@
-import { getItem, requireDefined, sumNumbers } from '../../collections';
+import { getItem, sumNumbers } from '../../collections';
 import { formatCount } from '../../format-text';
 import { getAllowances } from '../../handicaps/allowance';
 import { COURSE_HANDICAP_DENOMINATOR, getIndexTenths } from '../../handicaps/course-handicap';
 import { isDifferenceRoundedOnce } from '../../handicaps/match-handicaps';
 import type { Match } from '../../rounds/match';
-import { createPlayerCards, type PlayerCard } from '../../rounds/player-card';
+import { createPlayerCards, getPlayerCard, type PlayerCard } from '../../rounds/player-card';
 import { getTee, type PublicRound } from '../../rounds/round';
 import type { MatchResult } from '../result';
 import type { ScoredBall } from '../scored-ball';
@@ -80,7 +80,7 @@ function explainAllocation(round: PublicRound, ball: ScoredBall): ArithmeticStep
 export function explainStrokes(round: PublicRound, result: MatchResult, ball: ScoredBall): ArithmeticStep[] {
   const { match } = result;
   const cardsByPlayerId = createPlayerCards(round);
-  const cards = ball.playerIds.map((id) => requireDefined(cardsByPlayerId.get(id), 'the card of a match player'));
+  const cards = ball.playerIds.map((id) => getPlayerCard(cardsByPlayerId, id));
   const steps = [
     ...cards.map((card) => explainCourseHandicap(round, card)),
     explainPlayingHandicap(match, ball, cards),
