@@ -1,5 +1,6 @@
 import { isEventFinished, type GolfEvent } from '@golf/core';
 import type { Knex } from 'knex';
+import { runRetriedTransaction } from '../database/transaction';
 import { saveFollowCode } from '../follow/follow-codes';
 import type { Services } from '../services';
 import { queueStandingsRefresh } from '../standings/queue-refresh';
@@ -54,7 +55,9 @@ export function changeEvent(
   eventId: string,
   applyChange: (change: EventChange) => Promise<void>,
 ): Promise<void> {
-  return requester.services.db.transaction((trx) => changeEventInTransaction(requester, trx, eventId, applyChange));
+  return runRetriedTransaction(requester.services.db, (trx) =>
+    changeEventInTransaction(requester, trx, eventId, applyChange),
+  );
 }
 
 /** Throws unless the user is an organizer and one of the organizers has the paid tier. */

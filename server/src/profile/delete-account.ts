@@ -1,5 +1,6 @@
 import { ANONYMOUS_PLAYER_NAME, type Round } from '@golf/core';
 import { revokeSessions } from '../accounts/sessions';
+import { runRetriedTransaction } from '../database/transaction';
 import { eraseUnusedGuests, registerAnonymousGuest } from '../guests/guests';
 import { listMemberIds } from '../rounds/members';
 import { deleteRound, saveRound } from '../rounds/save-round';
@@ -18,7 +19,7 @@ function anonymizeRound(round: Round, userId: string): Round {
 
 /** Deletes the account and the rounds that nobody else can open. In all other rounds the user becomes an anonymous guest. */
 export function deleteAccount(services: Services, userId: string): Promise<void> {
-  return services.db.transaction(async (trx) => {
+  return runRetriedTransaction(services.db, async (trx) => {
     // The lock keeps concurrent transactions from adding the user to a round.
     const lockedUser = await trx('users').where('id', userId).forUpdate().first('id');
     if (!lockedUser) return;
