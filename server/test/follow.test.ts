@@ -45,3 +45,11 @@ test('reopening a round after its code expired issues a new code', async () => {
   const { body } = await finishRound(owner, created.id, null);
   expect([await fetchFollowStatus(), await fetchFollowStatus(body.snapshot.followCode)]).toEqual([404, 200]);
 });
+
+test('reopening a round does not revive its expired invitation', async () => {
+  await finishRound(owner, created.id);
+  server.clock.advanceTime({ days: 8 });
+  await finishRound(owner, created.id, null);
+  const invitee = await createAccount(server, 'C');
+  expect((await invitee.get(`/invitations/${created.invitationToken}`)).status).toBe(404);
+});

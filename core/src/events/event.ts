@@ -34,6 +34,8 @@ export interface EventMember {
   teeName: string | null;
   /** A member who left or was removed keeps their points and expenses. */
   hasLeft: boolean;
+  /** Set on a guest who was claimed by an account that already had a member of its own. */
+  mergedIntoId: string | null;
 }
 
 export interface GolfEvent extends EventSettings {
@@ -62,6 +64,11 @@ export function getEventMember(event: Membership, memberId: string): EventMember
     event.members.find((member) => member.id === memberId),
     'the member with memberId',
   );
+}
+
+/** Returns the member who gets the points and the expenses of `member`. */
+export function getCreditedMember(event: Membership, member: EventMember): EventMember {
+  return member.mergedIntoId ? getEventMember(event, member.mergedIntoId) : member;
 }
 
 /** Returns undefined when the user never joined or has left. */

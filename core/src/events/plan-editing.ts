@@ -46,6 +46,16 @@ export function swapPlanMembers(plan: RoundPlan, firstId: string, secondId: stri
   return mapMemberIds(plan, (memberIds) => memberIds.map((memberId) => replacements[memberId] ?? memberId));
 }
 
+/** Gives all that `previousId` has in the plan to `memberId`, who must not be in it. */
+export function replacePlanMember(plan: RoundPlan, previousId: string, memberId: string): RoundPlan {
+  const replaceId = (id: string): string => (id === previousId ? memberId : id);
+  return {
+    ...mapMemberIds(plan, (memberIds) => memberIds.map(replaceId)),
+    absentMemberIds: plan.absentMemberIds.map(replaceId),
+    substitutes: plan.substitutes.map((substitute) => ({ ...substitute, memberId: replaceId(substitute.memberId) })),
+  };
+}
+
 /** Takes the member and their substitute out of the round. An opponent who is left without a match keeps their group. */
 export function removePlanMember(plan: RoundPlan, memberId: string, createId: IdFactory): RoundPlan {
   const omitMember = (memberIds: string[]): string[] => memberIds.filter((id) => id !== memberId);

@@ -90,6 +90,11 @@ export function listPlayingMemberIds(plan: Pick<RoundPlan, 'groups'>): string[] 
   return plan.groups.flatMap((group) => group.memberIds);
 }
 
+/** Returns the first started round in which the member, or a substitute for them, plays. */
+export function findPlayedRound(event: { rounds: PlannedRound[] }, memberId: string): PlannedRound | undefined {
+  return event.rounds.find((plan) => plan.roundStatus !== null && listPlayingMemberIds(plan).includes(memberId));
+}
+
 /** Returns -1 when the member is in no group. */
 export function findGroupIndex(plan: RoundPlan, memberId: string): number {
   return plan.groups.findIndex((group) => group.memberIds.includes(memberId));

@@ -1,6 +1,6 @@
 import type { PlayerCandidate } from '../rounds/new-player';
 import { isSamePerson, type Round, type RoundPlayer, type RoundSetup } from '../rounds/round';
-import { getEventMember, type EventMember, type GolfEvent } from './event';
+import { getCreditedMember, getEventMember, type EventMember, type GolfEvent } from './event';
 import { createPlannedMatch, findSubstitute, listPlayingMemberIds, type RoundPlan } from './planned-round';
 
 /** Returns who plays for the member with `memberId`: their substitute, or the member. */
@@ -58,7 +58,7 @@ export function mapPlayersToMembers(
     const member =
       event.members.find(({ id }) => id === player.id) ??
       event.members.find((candidate) => !playerIds.has(candidate.id) && isSamePerson(candidate, player));
-    if (member) membersByPlayerId.set(player.id, member);
+    if (member) membersByPlayerId.set(player.id, getCreditedMember(event, member));
   }
   return membersByPlayerId;
 }

@@ -1,5 +1,5 @@
 import { sumNumbers } from '../collections';
-import type { GolfEvent } from '../events/event';
+import { getCreditedMember, type GolfEvent } from '../events/event';
 import { convertBalances, type CurrencyConversion } from './conversion';
 import { EXPENSE_LIMITS, listExpenseShares, type Expense, type ExpenseInput } from './expense';
 import { MAX_EXACT_BALANCE_COUNT, settleUp, type Balances, type Payment } from './settle-up';
@@ -48,9 +48,14 @@ function getLedgerBalance({ paidMinor, shareMinor, repaidMinor }: LedgerRow): nu
   return paidMinor - shareMinor + repaidMinor;
 }
 
-function createLedger(currency: string, expenses: readonly ExpenseInput[]): Ledger {
+function createLedger(
+  currency: string,
+  expenses: readonly ExpenseInput[],
+  creditedIds: ReadonlyMap<string, string>,
+): Ledger {
   const rowsByMemberId = new Map<string, LedgerRow>();
-  const getRow = (memberId: string): LedgerRow => {
+  const getRow = (namedId: string): LedgerRow => {
+    const memberId = creditedIds.get(namedId) ?? namedId;
     const row = rowsByMemberId.get(memberId) ?? { memberId, paidMinor: 0, shareMinor: 0, repaidMinor: 0 };
     rowsByMemberId.set(memberId, row);
     return row;
@@ -69,9 +74,10 @@ function createLedger(currency: string, expenses: readonly ExpenseInput[]): Ledg
 }
 
 /** Returns one ledger for each currency of `expenses`, in alphabetical order. */
-export function createLedgers(expenses: readonly ExpenseInput[]): Ledger[] {
+export function createLedgers(event: Pick<GolfEvent, 'members'>, expenses: readonly ExpenseInput[]): Ledger[] {
+  const creditedIds = new Map(event.members.map((member) => [member.id, getCreditedMember(event, member).id]));
   const currencies = [...new Set(expenses.map((expense) => expense.currency))].sort();
-  return currencies.map((currency) => createLedger(currency, expenses));
+  return currencies.map((currency) => createLedger(currency, expenses, creditedIds));
 }
 
 /** A ledger stays in its own currency when it has no rate, or when the converted amounts would lose precision. */

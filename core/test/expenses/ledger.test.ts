@@ -17,7 +17,7 @@ function createExpense(payerId, amountMinor, memberIds, overrides = {}) {
 }
 
 function settleExpenses(expenses, conversion = null) {
-  return settleLedgers(createLedgers(expenses), conversion);
+  return settleLedgers(createLedgers({ members: [] }, expenses), conversion);
 }
 
 test('equal shares sum to the amount and differ by at most one minor unit', () => {
@@ -39,7 +39,7 @@ test('a repayment reduces the debt', () => {
 
 test('a repayment is not counted as spending', () => {
   const expenses = [createExpense('A', 9000, 'ABC'), createExpense('B', 3000, 'A', { kind: 'repayment' })];
-  expect(createLedgers(expenses)[0].totalMinor).toBe(9000);
+  expect(createLedgers({ members: [] }, expenses)[0].totalMinor).toBe(9000);
 });
 
 describe('two currencies', () => {

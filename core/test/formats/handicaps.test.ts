@@ -66,6 +66,18 @@ test.each([
   expect(balls[1].strokeCount).toBe(expected);
 });
 
+test.each([
+  [2, 2],
+  [3, 0],
+])('in a scramble of %i teams a tee with a par 2 higher adds %i strokes', (teamCount, expected) => {
+  const { balls } = scoreTestMatch(
+    { format: 'scramble', sides: [...PAIR_SIDES, ['E', 'F']].slice(0, teamCount) },
+    {},
+    { tees: MIXED_TEES, players: { A: { tee: 'Red' }, B: { tee: 'Red' } } },
+  );
+  expect(balls[0].strokeCount).toBe(expected);
+});
+
 test('the arithmetic runs from the index to the holes', () => {
   const players = { A: { index: -1 }, B: { index: 2.6, tee: 'Red' } };
   const round = createTestRound({ ...SINGLES, allowancePct: 50 }, {}, { tees: MIXED_TEES, players });

@@ -36,6 +36,13 @@ export async function getUser({ db, clock }: Services, userId: string, trx: Knex
   };
 }
 
+/** Like `getUser`, and throws `forbidden` until the first-run profile is saved. */
+export async function requireProfile(services: Services, userId: string, trx: Knex): Promise<User> {
+  const user = await getUser(services, userId, trx);
+  if (user.username === null) throw new ApiError('forbidden', 'Finish your profile first.');
+  return user;
+}
+
 /** Saving also confirms the handicap index, whether or not it changed. */
 export async function saveProfile({ db, clock }: Services, userId: string, profile: Profile): Promise<void> {
   try {

@@ -2,8 +2,10 @@ import { idSchema } from '@golf/core';
 import { authenticateToken } from '../accounts/sessions';
 import type { ChannelAuthorizer, Feature } from '../feature';
 import { requireEventMember } from './access';
-import { exportEventData, removeAccountFromEvents, transferGuestEvents } from './account-changes';
+import { removeAccountFromEvents } from './account-deletion';
 import { getEventChannel } from './channel';
+import { exportEventData } from './export-data';
+import { transferGuestEvents } from './guest-claims';
 import { handleRoundChange } from './round-changes';
 import { createEventNotFoundError, getEvent } from './storage';
 

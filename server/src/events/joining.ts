@@ -9,6 +9,7 @@ import {
   type JoinDecision,
 } from '@golf/core';
 import type { Knex } from 'knex';
+import { requireProfile } from '../accounts/users';
 import { hasBlock } from '../friends/blocks';
 import { saveRound } from '../rounds/save-round';
 import { lockRound } from '../rounds/storage';
@@ -16,7 +17,7 @@ import { listOrganizerIds, requireEventOrganizer } from './access';
 import { changeEvent, type EventChange, type Requester } from './change-event';
 import { getEventSummary } from './event-list';
 import { closeJoinRequest } from './join-requests';
-import { addAccountMember, requireProfile } from './members';
+import { addAccountMember } from './members';
 import { getEvent, listStartedRoundIds } from './storage';
 
 /** The first decision stands: repeating it does nothing, and the opposite decision is refused. */
@@ -61,7 +62,7 @@ async function replaceGuestMember(change: EventChange, memberId: string): Promis
   const { services, trx, event, userId } = change;
   const member = listReplaceableGuests(event, userId).find(({ id }) => id === memberId);
   if (!member) throw new ApiError('conflict', 'Someone else has already joined as that player.');
-  await requireProfile(change, userId);
+  await requireProfile(services, userId, trx);
   await trx('event_members').where('id', memberId).update({ user_id: userId, guest_id: null });
   await closeJoinRequest(change, userId, 'approved');
 

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   EVENT_LIMITS,
+  findPlayedRound,
   getPlannedRoundTitle,
-  listPlayingMemberIds,
   MEMBER_LIMIT_MESSAGE,
   type EventMember,
   type GolfEvent,
   type MemberUpdate,
   type NewMember,
 } from '@golf/core';
-import { getUser } from '../accounts/users';
+import { requireProfile } from '../accounts/users';
 import { isUniqueViolation } from '../database/connection';
 import { createLinkToken } from '../http/link-token';
 import { createNotification } from '../notifications/create-notification';
@@ -51,11 +51,6 @@ async function upsertMember(
     );
 }
 
-export async function requireProfile({ services, trx }: EventChange, userId: string): Promise<void> {
-  const { username } = await getUser(services, userId, trx);
-  if (username === null) throw new ApiError('forbidden', 'Finish your profile first.');
-}
-
 /** Adds the account with no access check, and tells them unless they did it themselves. Idempotent. */
 export async function addAccountMember(
   change: EventChange,
@@ -63,7 +58,7 @@ export async function addAccountMember(
   memberId: string = randomUUID(),
 ): Promise<void> {
   const { services, trx, event } = change;
-  await requireProfile(change, userId);
+  await requireProfile(services, userId, trx);
   await upsertMember(change, 'user_id', { id: memberId, user_id: userId });
   await closeJoinRequest(change, userId, 'approved');
   if (userId === change.userId) return;
@@ -91,9 +86,7 @@ function requireTeamChangeAllowed(event: GolfEvent, member: EventMember, teamId:
   if (teamId !== null && !event.teams.some((team) => team.id === teamId))
     throw new ApiError('notFound', 'That team is no longer in the event.');
   if (event.scoringMode !== 'teamMatch' || member.teamId === null || member.teamId === teamId) return;
-  const playedPlan = event.rounds.find(
-    (plan) => plan.roundStatus !== null && listPlayingMemberIds(plan).includes(member.id),
-  );
+  const playedPlan = findPlayedRound(event, member.id);
   if (playedPlan) {
     const title = getPlannedRoundTitle(event, playedPlan.id);
     throw new ApiError('conflict', `${member.name} played for their team in ${title}, so can’t change teams.`);

@@ -23,7 +23,7 @@ function createEventSql(planSql: string): string {
         'handicapIndex', coalesce(members.handicap_index, users.handicap_index, 0),
         'hasFixedHandicap', members.handicap_index is not null,
         'userId', user_id, 'guestId', guest_id, 'role', role,
-        'teamId', team_id, 'teeName', tee_name, 'hasLeft', has_left)
+        'teamId', team_id, 'teeName', tee_name, 'hasLeft', has_left, 'mergedIntoId', merged_into_id)
       from event_members members left join users on users.id = user_id
       where event_id = events.id order by members.sequence
     )) as members,

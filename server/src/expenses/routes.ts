@@ -9,11 +9,11 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 import { requireUser } from '../accounts/sessions';
 import { requireEventMember, requireEventOrganizer, requireEventSubscription } from '../events/access';
+import type { Requester } from '../events/change-event';
 import { publishEventChange } from '../events/channel';
 import { getEvent, lockEvent } from '../events/storage';
 import type { AppEnv } from '../http/env';
 import { validateInput } from '../http/validation';
-import type { Services } from '../services';
 import { createExpensesCsv } from './csv';
 import { deleteExpense, saveExpense, type ExpenseWrite } from './save-expense';
 import { getExpenseBook, saveConversion } from './storage';
@@ -22,12 +22,7 @@ import { getExpenseBook, saveConversion } from './storage';
 const expenseParamSchema = idParamSchema.extend({ expenseId: idSchema });
 const conversionRequestSchema = z.object({ conversion: currencyConversionSchema.nullable() });
 
-interface Caller {
-  services: Services;
-  userId: string;
-}
-
-async function readExpenses({ services: { db, clock }, userId }: Caller, eventId: string): Promise<ExpenseBook> {
+async function readExpenses({ services: { db, clock }, userId }: Requester, eventId: string): Promise<ExpenseBook> {
   const event = await getEvent(db, eventId, clock.now());
   requireEventMember(event, userId);
   return getExpenseBook(db, event);
@@ -35,7 +30,7 @@ async function readExpenses({ services: { db, clock }, userId }: Caller, eventId
 
 /** Runs `applyWrite` for a member of a subscribed event, and returns the resulting book. */
 function writeExpenses(
-  { services, userId }: Caller,
+  { services, userId }: Requester,
   eventId: string,
   applyWrite: (write: ExpenseWrite) => Promise<void>,
 ): Promise<ExpenseBook> {

@@ -29,7 +29,7 @@ export async function getExpenseBook(
     .where('event_id', eventId)
     .first<{ conversion: CurrencyConversion } | undefined>('conversion');
   const conversion = row?.conversion ?? null;
-  const ledgers = createLedgers(expenses);
+  const ledgers = createLedgers({ members }, expenses);
   return {
     eventId,
     eventName,

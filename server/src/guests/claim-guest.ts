@@ -1,6 +1,7 @@
 import { ApiError, findUserPlayer, formatCount, type GuestClaimPreview, type RoundPlayer, type User } from '@golf/core';
 import type { Knex } from 'knex';
-import { getUser } from '../accounts/users';
+import { getUser, requireProfile } from '../accounts/users';
+import { runRetriedTransaction } from '../database/transaction';
 import { createFriendship } from '../friends/friendships';
 import { createNotification } from '../notifications/create-notification';
 import { markPathsRead } from '../notifications/inbox';
@@ -83,10 +84,9 @@ async function claimHistory(
 
 /** Moves all that `token` claims to the account, or nothing. Returns the claimed rounds' ids, newest first. */
 export function claimGuest(services: Services, token: string, userId: string): Promise<string[]> {
-  return services.db.transaction(async (trx) => {
+  return runRetriedTransaction(services.db, async (trx) => {
     const claim = await resolveClaim(trx, token, userId, services.clock.now());
-    const user = await getUser(services, userId, trx);
-    if (user.username === null) throw new ApiError('forbidden', 'Finish your profile before you claim a round.');
+    const user = await requireProfile(services, userId, trx);
     const roundIds =
       claim.scope === 'history'
         ? await claimHistory(services, trx, claim, user)

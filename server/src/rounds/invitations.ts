@@ -9,7 +9,7 @@ import {
   type RoundPlayer,
 } from '@golf/core';
 import type { Knex } from 'knex';
-import { getUser } from '../accounts/users';
+import { requireProfile } from '../accounts/users';
 import { isFollowCodeValid } from '../follow/follow-codes';
 import { isBlockedFromRound } from '../friends/round-access';
 import type { Services } from '../services';
@@ -70,8 +70,7 @@ export function acceptInvitation(
     const previous = await lockInvitedRound(trx, token, userId, now);
     if (findUserPlayer(previous.round, userId)) return previous.round.id;
 
-    const { displayName, handicapIndex, username } = await getUser(services, userId, trx);
-    if (username === null) throw new ApiError('forbidden', 'Finish your profile before you join a round.');
+    const { displayName, handicapIndex } = await requireProfile(services, userId, trx);
     const players = playerId
       ? linkGuestPlayer(previous.round, playerId, userId)
       : [

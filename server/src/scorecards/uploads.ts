@@ -14,7 +14,7 @@ interface NewUpload {
   content: Buffer;
 }
 
-/** An upload past its deadline has failed, because the job of a killed worker stays locked for hours. */
+/** An upload past its deadline has failed, because the job of a killed worker is not run again. */
 export async function getUpload({ db, clock }: Services, userId: string, id: string): Promise<ScorecardUpload> {
   const row = await db('scorecard_uploads')
     .where({ id, user_id: userId })

@@ -21,7 +21,7 @@ export function EventPeople({ event }: EventProps): ReactNode {
   const members = listCurrentMembers(event);
   const editedMember = members.find(({ id }) => id === editedMemberId);
   const unassignedMembers = members.filter((member) => member.teamId === null);
-  const formerMembers = event.members.filter((member) => member.hasLeft);
+  const formerMembers = event.members.filter((member) => member.hasLeft && member.mergedIntoId === null);
 
   const renderMember = (member: EventMember): ReactNode => (
     <MemberRow
