@@ -12,6 +12,7 @@ import {
 } from '@golf/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
+import { OutboundRequestError, sendOutboundRequest } from '../http/outbound-request';
 import type { Services } from '../services';
 import { getCatalogTeeName, saveCatalogTees } from './catalog';
 import type { CourseTee } from './queries';
@@ -42,14 +43,18 @@ type ServiceCourse = z.infer<typeof serviceCourseSchema>;
 
 /** Resolves with an empty course on 404. Rejects on any other error status, a timeout or a malformed body. */
 async function fetchServiceCourse(serviceUrl: string, key: string | undefined, id: string): Promise<ServiceCourse> {
-  const response = await fetch(new URL(`/api/v1/courses/${id}`, serviceUrl), {
-    headers: key ? { authorization: `Bearer ${key}` } : {},
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-  });
-  const body = await response.text();
-  if (response.status === 404) return {};
-  if (!response.ok) throw new Error(`The course service responded with status ${response.status}`);
-  return serviceCourseSchema.parse(JSON.parse(body));
+  const url = new URL(`/api/v1/courses/${id}`, serviceUrl).href;
+  try {
+    const response = await sendOutboundRequest(
+      url,
+      { headers: key ? { authorization: `Bearer ${key}` } : {} },
+      REQUEST_TIMEOUT_MS,
+    );
+    return serviceCourseSchema.parse(await response.json());
+  } catch (error) {
+    if (error instanceof OutboundRequestError && error.status === 404) return {};
+    throw error;
+  }
 }
 
 function toCard(course: ServiceCourse): PartialCard {

@@ -1,4 +1,4 @@
-const TIMEOUT_MS = 8000;
+const DEFAULT_TIMEOUT_MS = 8000;
 
 /** A response outside 2xx. The message omits the URL's path, which can hold a token. */
 export class OutboundRequestError extends Error {
@@ -14,8 +14,12 @@ export class OutboundRequestError extends Error {
 }
 
 /** Calls an outside service with a timeout. Rejects with `OutboundRequestError` unless the status is 2xx. */
-export async function sendOutboundRequest(url: string, init: RequestInit): Promise<Response> {
-  const response = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
+export async function sendOutboundRequest(
+  url: string,
+  init: RequestInit,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<Response> {
+  const response = await fetch(url, { ...init, signal: AbortSignal.timeout(timeoutMs) });
   if (!response.ok) throw new OutboundRequestError(url, response.status, await response.text());
   return response;
 }

@@ -3,7 +3,9 @@ import type { Services } from '../services';
 
 const EXPIRING_TABLES = [
   'follow_codes',
+  'guest_claim_links',
   'mailed_codes',
+  'notification_deliveries',
   'rate_limits',
   'sign_in_nonces',
   'store_notifications',

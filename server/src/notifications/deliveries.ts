@@ -62,7 +62,3 @@ export function takeDeliveries({ db, clock }: Services, sessionId: string): Prom
     { sessionId, now: clock.now() },
   );
 }
-
-export async function deleteExpiredDeliveries({ db, clock }: Services): Promise<void> {
-  await db('notification_deliveries').where('expires_at', '<=', clock.now()).delete();
-}

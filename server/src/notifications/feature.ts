@@ -1,7 +1,7 @@
 import { ApiError } from '@golf/core';
 import { authenticateToken } from '../accounts/sessions';
 import type { ChannelAuthorizer, Feature } from '../feature';
-import { deleteExpiredDeliveries, deliverNotifications, getInboxChannel } from './deliveries';
+import { deliverNotifications, getInboxChannel } from './deliveries';
 import { sendHandicapReminders } from './handicap-reminders';
 import { queryInboxItems } from './inbox';
 import { updateMatchFinals } from './match-finals';
@@ -13,8 +13,8 @@ const authorizeInboxChannel: ChannelAuthorizer = async (services, { key, token }
 };
 
 export const notificationsFeature: Feature = {
-  jobs: { deliverNotifications, deleteExpiredDeliveries, sendHandicapReminders },
-  crontab: ['*/10 * * * * sendHandicapReminders', '23 * * * * deleteExpiredDeliveries'].join('\n'),
+  jobs: { deliverNotifications, sendHandicapReminders },
+  crontab: '*/10 * * * * sendHandicapReminders',
   channels: { inbox: authorizeInboxChannel },
   onRoundChange: updateMatchFinals,
   exportUserData: async ({ db }, userId) => ({ notifications: await queryInboxItems(db, userId) }),
