@@ -15,6 +15,8 @@ import { SocketHub } from './realtime/socket-hub';
 import type { ExternalServices, Services } from './services';
 
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
+/** Longer than the 60 s for which proxies keep an idle connection, so that they never reuse one as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_GRACE_MS = 5000;
 
 export interface RunningServer {
@@ -51,7 +53,12 @@ export async function startServer(
 
   const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES });
   const app = createApp(services, hub, browserAppDirectory);
-  const httpServer = serve({ fetch: app.fetch, port: settings.PORT, websocket: { server: socketServer } }) as Server;
+  const httpServer = serve({
+    fetch: app.fetch,
+    port: settings.PORT,
+    serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    websocket: { server: socketServer },
+  }) as Server;
   await once(httpServer, 'listening');
 
   return {

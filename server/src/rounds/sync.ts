@@ -13,9 +13,9 @@ import {
   authorizeAddedPlayers,
 } from './access';
 import { consumeBatchLimits } from './batch-limits';
-import { correctOutcomes, recordOps } from './op-outcomes';
+import { correctOutcomes, openBatch } from './op-outcomes';
 import { saveRound, type ScoreChange } from './save-round';
-import { createRoundNotFoundError, getStoredRound, lockRound, lockRoundForCreation, type StoredRound } from './storage';
+import { createRoundNotFoundError, getStoredRound, type StoredRound } from './storage';
 
 function toSnapshot(
   { round, version, followCode, invitationToken }: StoredRound,
@@ -76,15 +76,10 @@ async function applyBatch(
   now: Date,
 ): Promise<SyncReply> {
   const { roundId, actor } = context;
-  const hasCreateOp = request.ops.some((op) => op.type === 'create');
-  const previous = hasCreateOp ? await lockRoundForCreation(trx, roundId) : await lockRound(trx, roundId);
+  const { storedRound: previous, knownOutcomes } = await openBatch(trx, roundId, request.ops);
   if (previous) await requireRoundEditAccess(trx, previous.round, actor);
 
-  const outcomesByOpId = await recordOps(
-    trx,
-    roundId,
-    request.ops.map((op) => op.id),
-  );
+  const outcomesByOpId = new Map(knownOutcomes);
   const newOutcomes: OpOutcome[] = [];
   const appliedOps: Op[] = [];
   let round = previous?.round ?? null;
