@@ -1,4 +1,4 @@
-import { startApp } from '../src/start-app';
 import { createBrowserServices } from './services';
+import { startBrowserApp } from './start-browser-app';
 
-startApp(createBrowserServices());
+void startBrowserApp(createBrowserServices());

@@ -1,10 +1,10 @@
 import '@expo/metro-runtime';
 import { createBrowserServices } from '../browser/services';
+import { startBrowserApp } from '../browser/start-browser-app';
 import { createServerEntitlements } from '../src/features/subscriptions/server-entitlements';
-import { startApp } from '../src/start-app';
 import { pretendStoreClient } from './pretend-store';
 
-startApp({
+void startBrowserApp({
   ...createBrowserServices(),
   purchases: { createEntitlements: (context) => createServerEntitlements(context, pretendStoreClient) },
 });

@@ -10,7 +10,8 @@ export function startMetro(port: number): ChildProcess {
   copyPublicFilesToDevEntry();
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', String(port)], {
     cwd: DEV_ENTRY_DIRECTORY,
-    env: EXPO_ENVIRONMENT,
+    // One bundle, so that `waitForBundle` builds every screen.
+    env: { ...EXPO_ENVIRONMENT, EXPO_NO_METRO_LAZY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#EEF1F6',
@@ -65,11 +65,16 @@ export const CONTENT_COLUMN = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alig
 /** The slant of tags, bars and strips. Apply it to a background view, never to text. */
 export const SLANT = [{ skewX: '-12deg' }];
 
+/** A browser shows a spectator's scores in the fallback family while the fonts load. A phone accepts a single name. */
+function getFontFamily(fontName: string): string {
+  return Platform.OS === 'web' ? `${fontName}, sans-serif` : fontName;
+}
+
 export const FONTS = {
-  body: 'Barlow_500Medium',
-  bodyStrong: 'Barlow_600SemiBold',
-  condensed: 'BarlowCondensed_600SemiBold',
-  display: 'BarlowCondensed_700Bold_Italic',
+  body: getFontFamily('Barlow_500Medium'),
+  bodyStrong: getFontFamily('Barlow_600SemiBold'),
+  condensed: getFontFamily('BarlowCondensed_600SemiBold'),
+  display: getFontFamily('BarlowCondensed_700Bold_Italic'),
 } as const;
 
 export const TYPOGRAPHY = {

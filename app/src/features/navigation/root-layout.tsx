@@ -1,15 +1,13 @@
-import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { SplashScreen } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSessionStore } from '../../account/context';
 import { useAppFonts } from '../../ui/fonts';
-import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast-host';
+import { AppStack } from './app-stack';
 
 export const RootLayout = observer(function RootLayout(): ReactNode {
-  const colors = useColors();
   const sessionStore = useSessionStore();
   const isReady = useAppFonts() && sessionStore.isLoaded;
   useEffect(() => {
@@ -19,11 +17,8 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }}>
-        <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false }} />
-        <ToastHost />
-      </ThemeProvider>
+      <AppStack />
+      <ToastHost />
     </GestureHandlerRootView>
   );
 });

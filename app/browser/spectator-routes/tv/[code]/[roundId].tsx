@@ -1,0 +1,1 @@
+export { BoardRoundScreen as default } from '../../../../src/features/tv-board/board-round-screen';

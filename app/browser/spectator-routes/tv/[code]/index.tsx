@@ -1,0 +1,1 @@
+export { TvBoardScreen as default } from '../../../../src/features/tv-board/tv-board-screen';
