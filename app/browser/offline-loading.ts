@@ -1,5 +1,6 @@
-/** Must match service-worker.js. */
+/** Both must match service-worker.js. */
 const CACHE_NAME = 'app-files';
+const CONTENT_HASH = /[0-9a-f]{32}/;
 
 /** The build's file list, plus what this page loaded, which covers the development server's unlisted bundles. */
 async function listAppUrls(): Promise<Set<string>> {
@@ -23,8 +24,9 @@ export async function enableOfflineLoading(): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
   const cachedUrls = (await cache.keys()).map((request) => request.url);
   const pageUrl = `${window.location.origin}/`;
+  const isCurrent = (url: string): boolean => cachedUrls.includes(url) && CONTENT_HASH.test(new URL(url).pathname);
   // `addAll` is atomic, so the cached page never names a script that is missing from the cache.
-  await cache.addAll([pageUrl, ...[...urls].filter((url) => !cachedUrls.includes(url))]);
+  await cache.addAll([pageUrl, ...[...urls].filter((url) => !isCurrent(url))]);
   await Promise.all(cachedUrls.filter((url) => url !== pageUrl && !urls.has(url)).map((url) => cache.delete(url)));
   await navigator.serviceWorker.register('/service-worker.js');
 }

@@ -5,6 +5,9 @@ const CACHE_NAME = 'app-files';
 const NETWORK_TIMEOUT_MS = 4000;
 const CONTENT_HASH = /[0-9a-f]{32}/;
 
+/** True when the last page came from the cache. Its files then do too, without waiting for the network again. */
+let isServingCachedPage = false;
+
 async function fetchWithTimeout(request) {
   const timeout = new Promise((resolve) => setTimeout(resolve, NETWORK_TIMEOUT_MS, null));
   return Promise.race([fetch(request).catch(() => null), timeout]);
@@ -15,12 +18,11 @@ async function handleRequest(request) {
   const cache = await caches.open(CACHE_NAME);
   const cachedResponse = await cache.match(isPage ? '/' : request, { ignoreVary: true });
   if (!cachedResponse) return fetch(request);
-  if (!isPage && CONTENT_HASH.test(new URL(request.url).pathname)) return cachedResponse;
+  if (!isPage && (isServingCachedPage || CONTENT_HASH.test(new URL(request.url).pathname))) return cachedResponse;
 
   const response = await fetchWithTimeout(request);
-  if (!response?.ok) return cachedResponse;
-  if (!isPage) void cache.put(request, response.clone());
-  return response;
+  if (isPage) isServingCachedPage = !response?.ok;
+  return response?.ok ? response : cachedResponse;
 }
 
 self.addEventListener('install', () => self.skipWaiting());

@@ -1,5 +1,7 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
+import { except } from 'hono/combine';
+import { etag } from 'hono/etag';
 import { secureHeaders } from 'hono/secure-headers';
 
 const STATIC_FILE_PATH = /^\/(_expo|assets)\//;
@@ -26,6 +28,7 @@ export function createBrowserAppRoutes(directory: string): Hono {
       const isImmutable = context.res.ok && CONTENT_HASH.test(context.req.path);
       context.header('Cache-Control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
     })
+    .use(except((context) => CONTENT_HASH.test(context.req.path), etag()))
     .get('*', serveStatic({ root: directory, precompressed: true }))
     .get('*', (context, next) => (STATIC_FILE_PATH.test(context.req.path) ? next() : serveIndex(context, next)));
 }
