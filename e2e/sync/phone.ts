@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { open } from '@op-engineering/op-sqlite';
 import { createApiClient } from '../../app/src/api/client';
-import { migrateLocalDatabase } from '../../app/src/storage/local-database';
+import { LocalDatabase, prepareConnection } from '../../app/src/storage/local-database';
 import { RoundStorage } from '../../app/src/storage/round-storage';
 import { RoundStore } from '../../app/src/sync/round-store';
 import { createOpSender } from '../../app/src/sync/send-ops';
@@ -51,7 +51,7 @@ export class SimulatedPhone {
     });
     this.rounds = new RoundStore({
       actor: { type: 'user', userId: this.account.id },
-      storage: new RoundStorage(await migrateLocalDatabase(this.openConnection())),
+      storage: new RoundStorage(new LocalDatabase(await prepareConnection(this.openConnection()), this.account.id)),
       sendOps: createOpSender(api),
       createId: () => randomUUID(),
       getTime: () => server.clock.now().getTime() + this.clockErrorMs,

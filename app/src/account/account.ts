@@ -7,8 +7,10 @@ import type { Services } from '../services/services';
 import type { LocalDatabase } from '../storage/local-database';
 import { QueryStorage } from '../storage/query-storage';
 import { RoundStorage } from '../storage/round-storage';
+import { CourseEditQueue } from '../sync/course-edit-queue';
 import { RoundStore } from '../sync/round-store';
 import { createOpSender } from '../sync/send-ops';
+import { showError } from '../ui/toasts';
 import type { SessionStore } from './session-store';
 
 /** All state that belongs to one signed-in account. */
@@ -18,6 +20,7 @@ export interface Account {
   api: ApiClient;
   queryClient: QueryClient;
   rounds: RoundStore;
+  courseEdits: CourseEditQueue;
   /** Fetches the user again and updates the cached session. */
   refreshUser(): Promise<void>;
   /** Stops syncing and empties the account's local store, after the account is deleted. */
@@ -57,12 +60,18 @@ export async function openAccount({
   });
   await rounds.start();
 
+  const courseEdits = new CourseEditQueue(database, (request) => api.courses[':id'].$put(request), showError);
+  // The edits stay queued when a request fails.
+  const sendCourseEditsInBackground = (): void => void courseEdits.sendEdits().catch(() => undefined);
+  sendCourseEditsInBackground();
+
   const refreshUser = async (): Promise<void> => sessionStore.updateUser(await readJson(api.me.$get()));
   // The cached user stays in use when the request fails.
   const refreshUserInBackground = (): void => void refreshUser().catch(() => undefined);
   refreshUserInBackground();
   const unsubscribeFromReconnect = subscribeToReconnect(services.network, () => {
     void rounds.sendQueues();
+    sendCourseEditsInBackground();
     refreshUserInBackground();
   });
 
@@ -72,11 +81,12 @@ export async function openAccount({
     api,
     queryClient,
     rounds,
+    courseEdits,
     refreshUser,
     eraseLocalData() {
       stopPersistingQueries();
       rounds.stop();
-      return database.deleteAllRows();
+      return database.deleteOwnRows();
     },
     close() {
       unsubscribeFromReconnect();

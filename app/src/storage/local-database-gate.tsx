@@ -1,30 +1,31 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useServices } from '../services/context';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { EmptyState, LoadingState } from '../ui/states';
-import { migrateLocalDatabase, type LocalDatabase } from './local-database';
+import { LocalDatabase, prepareConnection } from './local-database';
 
 interface LocalDatabaseGateProps {
-  /** Identifies the account or guest whose database to open. */
+  /** Identifies the account or guest whose rows `children` may use. */
   ownerId: string;
   children(database: LocalDatabase): ReactNode;
 }
 
-/** Opens a database once for the life of the app, and renders `children` when it is ready. */
+/** Opens SQLite once for the life of the app, and renders `children` when it is ready. */
 export function LocalDatabaseGate({ ownerId, children }: LocalDatabaseGateProps): ReactNode {
   const { openDatabase } = useServices();
   const [lock, setLock] = useState<{ takeOver(): void } | null>(null);
   const {
-    data: database,
+    data: connection,
     error,
     refetch,
   } = useQuery({
-    queryKey: ['localDatabase', ownerId],
-    queryFn: async () => migrateLocalDatabase(await openDatabase(`golf-${ownerId}.sqlite`, setLock)),
+    queryKey: ['localDatabase'],
+    queryFn: async () => prepareConnection(await openDatabase('golf.sqlite', setLock)),
     staleTime: 'static',
   });
+  const database = useMemo(() => connection && new LocalDatabase(connection, ownerId), [connection, ownerId]);
   if (database) return children(database);
 
   let content = <LoadingState />;

@@ -10,45 +10,60 @@ export interface SqliteConnection {
   executeBatch(statements: SqlStatement[]): Promise<unknown>;
 }
 
+const TABLE_NAMES = ['rounds', 'pending_ops', 'notices', 'cached_queries', 'pending_course_edits'];
+
 /** Append only: the statements at index N upgrade a database from `user_version` N to N + 1. */
 const MIGRATIONS: string[][] = [
   [
-    `create table rounds (id text primary key, record text not null, updated_at integer not null)`,
-    `create table pending_ops (sequence integer primary key autoincrement, id text not null unique, round_id text not null, payload text not null)`,
-    `create table notices (sequence integer primary key autoincrement, id text not null unique, round_id text not null, payload text not null)`,
-    `create table cached_queries (key text primary key, payload text not null, updated_at integer not null)`,
+    `create table rounds (owner_id text not null, id text not null, updated_at integer not null, record text not null, primary key (owner_id, id))`,
+    `create table pending_ops (sequence integer primary key, owner_id text not null, id text not null, round_id text not null, payload text not null, unique (owner_id, id))`,
+    `create table notices (sequence integer primary key, owner_id text not null, id text not null, round_id text not null, payload text not null, unique (owner_id, id))`,
+    `create table cached_queries (owner_id text not null, key text not null, updated_at integer not null, payload text not null, primary key (owner_id, key))`,
+    `create table pending_course_edits (sequence integer primary key, owner_id text not null, payload text not null)`,
   ],
 ];
 
-/** One account's SQLite database. Statements run one at a time, because op-sqlite rejects overlapping transactions. */
+/** The rows of one account, or of all guests. Owners share one file, because a browser's SQLite holds six files at most. */
 export class LocalDatabase {
-  private readonly queue = new SerialQueue();
+  constructor(
+    private readonly connection: SqliteConnection,
+    readonly ownerId: string,
+  ) {}
 
-  constructor(private readonly connection: SqliteConnection) {}
-
-  async readRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
-    const { rows } = await this.queue.runTask(() => this.connection.execute(sql, parameters));
+  async readRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
+    const { rows } = await this.connection.execute(sql, parameters);
     return rows as Row[];
   }
 
-  async deleteAllRows(): Promise<void> {
-    const tables = await this.readRows<{ name: string }>(`select name from sqlite_master where type = 'table'`);
-    await this.runTransaction(tables.map(({ name }) => [`delete from ${name}`, []]));
+  deleteOwnRows(): Promise<void> {
+    return this.runTransaction(TABLE_NAMES.map((name) => [`delete from ${name} where owner_id = ?`, [this.ownerId]]));
   }
 
   async runTransaction(statements: SqlStatement[]): Promise<void> {
-    if (statements.length > 0) await this.queue.runTask(() => this.connection.executeBatch(statements));
+    if (statements.length > 0) await this.connection.executeBatch(statements);
   }
 }
 
-export async function migrateLocalDatabase(connection: SqliteConnection): Promise<LocalDatabase> {
-  const database = new LocalDatabase(connection);
-  const [row] = await database.readRows<{ user_version: number }>('select user_version from pragma_user_version');
-  const statements = MIGRATIONS.slice(row?.user_version ?? 0).flat();
+/** A commit then takes one flush to disk, and still survives a power loss. */
+export async function enableWriteAheadLog(connection: SqliteConnection): Promise<SqliteConnection> {
+  await connection.execute('pragma journal_mode = wal');
+  await connection.execute('pragma synchronous = full');
+  return connection;
+}
+
+/** Migrates the file. The returned connection runs one call at a time, because op-sqlite rejects overlapping transactions. */
+export async function prepareConnection(connection: SqliteConnection): Promise<SqliteConnection> {
+  const { rows } = await connection.execute('select user_version from pragma_user_version');
+  const [{ user_version: version }] = rows as [{ user_version: number }];
+  const statements = MIGRATIONS.slice(version).flat();
   if (statements.length > 0) {
-    await database.runTransaction(
+    await connection.executeBatch(
       [...statements, `pragma user_version = ${MIGRATIONS.length}`].map((sql) => [sql, []]),
     );
   }
-  return database;
+  const queue = new SerialQueue();
+  return {
+    execute: (sql, parameters) => queue.runTask(() => connection.execute(sql, parameters)),
+    executeBatch: (batch) => queue.runTask(() => connection.executeBatch(batch)),
+  };
 }

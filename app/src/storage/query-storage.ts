@@ -1,6 +1,6 @@
 import type { LocalDatabase } from './local-database';
 
-const MAX_CACHED_QUERIES = 300;
+export const MAX_CACHED_QUERIES = 300;
 
 export interface CachedQuery {
   /** The query key as JSON. */
@@ -9,27 +9,33 @@ export interface CachedQuery {
   updatedAt: number;
 }
 
-/** The last answer of each ordinary request. */
+/** The last answer of each ordinary request. Answers are evicted, so unsent data does not belong here. */
 export class QueryStorage {
   constructor(private readonly database: LocalDatabase) {}
 
   /** Also evicts the oldest answers beyond `MAX_CACHED_QUERIES`. */
   async loadQueries(): Promise<CachedQuery[]> {
+    const { ownerId } = this.database;
     await this.database.runTransaction([
       [
-        'delete from cached_queries where key not in (select key from cached_queries order by updated_at desc limit ?)',
-        [MAX_CACHED_QUERIES],
+        `delete from cached_queries where rowid in
+           (select rowid from cached_queries where owner_id = ? order by updated_at desc limit -1 offset ?)`,
+        [ownerId, MAX_CACHED_QUERIES],
       ],
     ]);
     const rows = await this.database.readRows<{ key: string; payload: string; updated_at: number }>(
-      'select * from cached_queries',
+      'select key, payload, updated_at from cached_queries where owner_id = ?',
+      [ownerId],
     );
     return rows.map((row) => ({ key: row.key, data: JSON.parse(row.payload), updatedAt: row.updated_at }));
   }
 
   saveQuery({ key, data, updatedAt }: CachedQuery): Promise<void> {
     return this.database.runTransaction([
-      ['insert or replace into cached_queries values (?, ?, ?)', [key, JSON.stringify(data), updatedAt]],
+      [
+        'insert or replace into cached_queries (owner_id, key, updated_at, payload) values (?, ?, ?, ?)',
+        [this.database.ownerId, key, updatedAt, JSON.stringify(data)],
+      ],
     ]);
   }
 }

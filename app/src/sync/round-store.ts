@@ -13,11 +13,12 @@ export class RoundStore {
     makeObservable(this, { loadedRounds: observableRef });
   }
 
-  /** Loads the recent rounds and resumes every stored queue. */
+  /** Loads the recent rounds, resumes every stored queue and prunes the oldest rounds. */
   async start(): Promise<void> {
     const roundIds = await this.environment.storage.listStartupRoundIds();
     await Promise.all(roundIds.map((roundId) => this.getRound(roundId).loading));
     void this.sendQueues();
+    this.environment.storage.pruneRounds().catch(console.warn);
   }
 
   /** Returns the one `SyncedRound` for `roundId`, loading it from SQLite on first use. */
