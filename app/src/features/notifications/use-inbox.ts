@@ -1,20 +1,14 @@
 import type { InboxItem } from '@golf/core';
-import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount } from '../../account/context';
 import { readJson } from '../../api/client';
+import { usePagedQuery, type PagedQuery } from '../../api/use-paged-query';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 
 const INBOX_KEY = 'inbox';
 const UNREAD_COUNT_KEY = [INBOX_KEY, 'unreadCount'];
-
-interface Inbox {
-  data: InboxItem[] | undefined;
-  error: unknown;
-  refetch(): unknown;
-  loadNextPage(): void;
-}
 
 export function invalidateInbox(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [INBOX_KEY] });
@@ -28,19 +22,14 @@ export function useUnreadCount(): number {
 }
 
 /** Marks the items as read once they are on screen. They keep their unread look until the next fetch. */
-export function useInbox(): Inbox {
+export function useInbox(): PagedQuery<InboxItem> {
   const { api, queryClient } = useAccount();
-  const query = useInfiniteQuery({
-    queryKey: [INBOX_KEY, 'items'],
-    queryFn: ({ pageParam }) => readJson(api.notifications.$get({ query: { cursor: pageParam ?? undefined } })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
-  useRefetchOnFocus(query);
+  const query = usePagedQuery([INBOX_KEY, 'items'], (cursor) =>
+    readJson(api.notifications.$get({ query: { cursor } })),
+  );
 
   const isFocused = useIsFocused();
-  const items = query.data?.pages.flatMap((page) => page.items);
-  const newestUnreadId = items?.find((item) => !item.isRead)?.id;
+  const newestUnreadId = query.data?.find((item) => !item.isRead)?.id;
   useEffect(() => {
     if (!isFocused || newestUnreadId === undefined) return;
     // After a failure the items stay unread, and the next visit marks them.
@@ -50,12 +39,5 @@ export function useInbox(): Inbox {
     );
   }, [api, queryClient, isFocused, newestUnreadId]);
 
-  return {
-    data: items,
-    error: query.error,
-    refetch: query.refetch,
-    loadNextPage: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
-  };
+  return query;
 }

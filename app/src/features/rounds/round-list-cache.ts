@@ -6,9 +6,9 @@ import {
   type RoundListPage,
   type RoundSnapshot,
 } from '@golf/core';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
-const EMPTY_LIST: InfiniteData<RoundListPage> = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
+const EMPTY_PAGE: RoundListPage = { items: [], nextCursor: null };
 
 export function getRoundListKey(filter: RoundListFilter): string[] {
   return ['roundList', filter];
@@ -20,13 +20,12 @@ export function invalidateRoundLists(queryClient: QueryClient): Promise<void> {
 
 /** Edits the cached list, so that it is right even when the refetch that follows fails. */
 function replaceListItem(queryClient: QueryClient, roundId: string, newItems: RoundListItem[]): void {
-  queryClient.setQueryData<InfiniteData<RoundListPage>>(getRoundListKey('visible'), (list = EMPTY_LIST) => ({
-    ...list,
-    pages: list.pages.map((page, pageIndex) => ({
+  queryClient.setQueryData<RoundListPage[]>(getRoundListKey('visible'), (pages = [EMPTY_PAGE]) =>
+    pages.map((page, pageIndex) => ({
       ...page,
       items: [...(pageIndex === 0 ? newItems : []), ...page.items.filter((item) => item.summary.id !== roundId)],
     })),
-  }));
+  );
   void invalidateRoundLists(queryClient);
 }
 

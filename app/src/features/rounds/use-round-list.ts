@@ -1,20 +1,11 @@
 import { summarizeRound, type RoundListFilter, type RoundListItem, type RoundSummary } from '@golf/core';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { untracked } from 'mobx';
 import { useAccount } from '../../account/context';
 import { readJson } from '../../api/client';
-import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
+import { usePagedQuery, type PagedQuery } from '../../api/use-paged-query';
 import type { SyncedRound } from '../../sync/synced-round';
 import { getRoundListKey } from './round-list-cache';
-
-export interface RoundList {
-  /** Undefined until there is a cached or fetched answer, or a round that exists only on this device. */
-  data: RoundListItem[] | undefined;
-  error: unknown;
-  refetch(): Promise<unknown>;
-  loadNextPage(): void;
-}
 
 function findLocalSummary({ round, result }: SyncedRound): RoundSummary | null {
   return round && result && summarizeRound(round, result);
@@ -38,29 +29,17 @@ function mergeLocalRounds(serverItems: RoundListItem[], localRounds: SyncedRound
   return [...unsentItems, ...mergedItems];
 }
 
-/** Call from an `observer` component. */
-export function useRoundList(filter: RoundListFilter): RoundList {
+/** Call from an `observer` component. `data` is undefined until there is an answer or a round that only this device has. */
+export function useRoundList(filter: RoundListFilter): PagedQuery<RoundListItem> {
   const { api, rounds } = useAccount();
   const isFocused = useIsFocused();
-  const query = useInfiniteQuery({
-    queryKey: getRoundListKey(filter),
-    queryFn: ({ pageParam }) => readJson(api.rounds.$get({ query: { filter, cursor: pageParam ?? undefined } })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
-  useRefetchOnFocus(query);
-
-  const serverItems = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const query = usePagedQuery(getRoundListKey(filter), (cursor) =>
+    readJson(api.rounds.$get({ query: { filter, cursor } })),
+  );
+  const serverItems = query.data ?? [];
   const mergeItems = (): RoundListItem[] =>
     filter === 'visible' ? mergeLocalRounds(serverItems, rounds.loadedRounds) : serverItems;
   // A list underneath the scoring screen must not re-render on every score.
   const items = isFocused ? mergeItems() : untracked(mergeItems);
-  return {
-    data: query.data || items.length > 0 ? items : undefined,
-    error: query.error,
-    refetch: query.refetch,
-    loadNextPage: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
-  };
+  return { ...query, data: query.data || items.length > 0 ? items : undefined };
 }
