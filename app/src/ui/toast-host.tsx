@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './theme';
 
@@ -29,12 +30,13 @@ const useStyles = createThemedStyles((colors) => ({
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Toaster
       theme="dark"
       position="bottom-center"
-      offset={BOTTOM_OFFSET}
-      visibleToasts={2}
+      offset={BOTTOM_OFFSET + insets.bottom}
+      visibleToasts={1}
       toastOptions={{
         style: styles.toast,
         textContainerStyle: styles.content,
