@@ -2,8 +2,15 @@ import { createRoundEntries, type SharedRound } from '@golf/core';
 import type { Knex } from 'knex';
 import { prepareQuery, queryRows } from '../database/query';
 import type { RoundChange, ScoredRound } from '../feature';
+import { packEntry, unpackEntry, type PackedEntry } from './packed-entry';
 
 export type PersonPair = [ownId: string, otherId: string];
+
+interface SharedRoundRow extends Omit<SharedRound, 'own' | 'other'> {
+  pairIndex: number;
+  own: PackedEntry;
+  other: PackedEntry;
+}
 
 const upsertEntries = prepareQuery(
   'upsertRivalryEntries',
@@ -29,7 +36,7 @@ function serializeRows(scoredRound: ScoredRound | null): Map<string, string> {
       person_id: personId,
       round_date: round.date,
       course_name: round.courseName,
-      entry,
+      entry: packEntry(entry),
       teams: matchEntries.map((matchEntry) => matchEntry?.team ?? null),
       ranks: matchEntries.map((matchEntry) => matchEntry?.rank ?? null),
     };
@@ -56,9 +63,13 @@ export async function saveRivalryEntries(
   await upsertEntries(trx, { roundId, rows: `[${changedRows.join()}]` });
 }
 
+function toSharedRound({ roundId, date, courseName, own, other }: SharedRoundRow): SharedRound {
+  return { roundId, date, courseName, own: unpackEntry(own), other: unpackEntry(other) };
+}
+
 /** Lists, for each of `pairs`, the rounds in which both people have an entry, oldest first. */
 export async function listSharedRounds(db: Knex, pairs: readonly PersonPair[]): Promise<SharedRound[][]> {
-  const rows = await queryRows<SharedRound & { pairIndex: number }>(
+  const rows = await queryRows<SharedRoundRow>(
     db,
     `select pair.number::integer - 1 as "pairIndex", own.round_id as "roundId", own.round_date as date,
        own.course_name as "courseName", own.entry as own, other.entry as other
@@ -69,5 +80,5 @@ export async function listSharedRounds(db: Knex, pairs: readonly PersonPair[]): 
      order by own.round_date, own.round_sequence`,
     { ownIds: pairs.map(([ownId]) => ownId), otherIds: pairs.map(([, otherId]) => otherId) },
   );
-  return pairs.map((_pair, pairIndex) => rows.filter((row) => row.pairIndex === pairIndex));
+  return pairs.map((_pair, pairIndex) => rows.filter((row) => row.pairIndex === pairIndex).map(toSharedRound));
 }
