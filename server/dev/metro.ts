@@ -5,18 +5,25 @@ import { copyPublicFilesToDevEntry, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../.
 
 const DEV_ENTRY_DIRECTORY = fileURLToPath(new URL('../../app/dev', import.meta.url));
 const POLL_INTERVAL_MS = 250;
+const SPLIT_BUNDLE_PATH = /(?<=")\/[^"\s]+\.bundle\?[^"\s]*modulesOnly=[^"\s]+/g;
 
 export function startMetro(port: number): ChildProcess {
   copyPublicFilesToDevEntry();
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', String(port)], {
     cwd: DEV_ENTRY_DIRECTORY,
-    // One bundle, so that `waitForBundle` builds every screen.
-    env: { ...EXPO_ENVIRONMENT, EXPO_NO_METRO_LAZY: '1' },
+    env: EXPO_ENVIRONMENT,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
 
-/** Resolves once Metro serves the page and has built its bundle. */
+async function fetchBundle(bundleUrl: URL): Promise<string> {
+  const bundle = await fetch(bundleUrl);
+  const bundleText = await bundle.text();
+  if (!bundle.ok) throw new Error(`Metro failed to build the bundle: ${bundleText}`);
+  return bundleText;
+}
+
+/** Resolves once Metro serves the page and has built its entry bundle and the bundles that the entry loads. */
 export async function waitForBundle(metroUrl: string): Promise<void> {
   let page: Response | null = null;
   while (!page?.ok) {
@@ -25,7 +32,6 @@ export async function waitForBundle(metroUrl: string): Promise<void> {
   }
   const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
   if (!bundlePath) throw new Error('The page served by Metro has no script element');
-  const bundle = await fetch(new URL(bundlePath, metroUrl));
-  const bundleText = await bundle.text();
-  if (!bundle.ok) throw new Error(`Metro failed to build the bundle: ${bundleText}`);
+  const splitBundlePaths = (await fetchBundle(new URL(bundlePath, metroUrl))).match(SPLIT_BUNDLE_PATH) ?? [];
+  await Promise.all(splitBundlePaths.map((splitBundlePath) => fetchBundle(new URL(splitBundlePath, metroUrl))));
 }
