@@ -75,6 +75,13 @@ describe('a member who claims a guest of the same event', () => {
     expect(claimedEvent.rounds[1].matchups[0].sides[1]).toEqual([getMemberId(claimedEvent, 'Sam')]);
   });
 
+  test('erases the guest’s name too by deleting their account', async () => {
+    await claimGuest();
+    await watcher.post('/profile/deletion', { confirmation: 'DELETE' });
+    const { members } = await fetchEvent(organizer, event);
+    expect(members.map(({ name }) => name)).toEqual(['Alex', 'Former player', 'Former player']);
+  });
+
   test('stays apart from a guest who played for another team', async () => {
     await organizer.put(`/events/${event.id}/settings`, {
       revision: 1,

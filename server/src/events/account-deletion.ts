@@ -18,6 +18,9 @@ async function anonymizeMember(change: EventChange): Promise<void> {
   }
   if (member) await markMemberLeft(change, member);
   await trx('event_members')
+    .whereIn('merged_into_id', trx('event_members').where({ event_id: event.id, user_id: userId }).select('id'))
+    .update({ name: ANONYMOUS_PLAYER_NAME, handicap_index: null });
+  await trx('event_members')
     .where({ event_id: event.id, user_id: userId })
     .update({ user_id: null, guest_id: userId, name: ANONYMOUS_PLAYER_NAME, handicap_index: null });
   await updateSubstitutes(change, { userId }, { userId: null, guestId: userId, name: ANONYMOUS_PLAYER_NAME });

@@ -8,7 +8,11 @@ export const expensesFeature: Feature = {
       .select('expenses.event_id as eventId')
       .join('event_members as members', 'members.event_id', 'expenses.event_id')
       .where('members.user_id', userId)
-      .whereRaw('(members.id in (recorder_id, payer_id) or strpos(split::text, members.id::text) > 0)');
+      .whereExists(
+        db('event_members as named')
+          .whereRaw('members.id in (named.id, named.merged_into_id)')
+          .whereRaw('(named.id in (recorder_id, payer_id) or strpos(split::text, named.id::text) > 0)'),
+      );
     return { expenses };
   },
 };
