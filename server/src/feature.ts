@@ -19,7 +19,7 @@ export interface RoundChange {
 /** Runs at least once, so it must be idempotent. */
 export type JobHandler = (services: Services, payload: unknown) => Promise<void>;
 
-export interface ChannelRequest {
+interface ChannelRequest {
   /** The part of the requested channel after the colon. */
   key: string;
   token: string | undefined;

@@ -4,7 +4,7 @@ export const optionalUrlSetting = z.url({ protocol: /^https?$/, error: 'must be 
 
 export const listSetting = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
-export type SettingGroup<Values, Name extends keyof Values> = { [Key in Name]-?: NonNullable<Values[Key]> };
+type SettingGroup<Values, Name extends keyof Values> = { [Key in Name]-?: NonNullable<Values[Key]> };
 
 /** Throws an error that names each of `names` that is unset. `purpose` names what needs them. */
 export function requireSettings<Values, Name extends keyof Values & string>(

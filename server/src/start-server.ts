@@ -19,7 +19,7 @@ const MAX_SOCKET_MESSAGE_BYTES = 2048;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_GRACE_MS = 5000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   services: Services;
   /** Finishes the requests and jobs in progress, then releases every connection. */

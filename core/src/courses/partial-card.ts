@@ -1,5 +1,5 @@
 /** One value a hole, in hole order. Null is an unknown value. */
-export type HoleValues = (number | null)[];
+type HoleValues = (number | null)[];
 
 /** What is known of a course's pars and hole handicaps. */
 export interface PartialCard {

@@ -41,7 +41,7 @@ const expenseFieldsSchema = z.object({
   date: dateSchema,
 });
 
-export type ExpenseShare = z.infer<typeof shareSchema>;
+type ExpenseShare = z.infer<typeof shareSchema>;
 export type ExpenseSplit = z.infer<typeof splitSchema>;
 export type ExpenseInput = z.infer<typeof expenseFieldsSchema>;
 

@@ -16,7 +16,7 @@ export interface LedgerRow {
 }
 
 /** Who paid and who owes in one currency, before any conversion. */
-export interface Ledger {
+interface Ledger {
   currency: string;
   totalMinor: number;
   rows: LedgerRow[];

@@ -3,7 +3,7 @@ import { getMinorDigitCount, toMajorUnits } from './currency';
 
 export const MAX_AMOUNT_MINOR = 99_999_999_999;
 
-export type ParsedAmount =
+type ParsedAmount =
   | { type: 'valid'; amountMinor: number }
   /** The text's one separator may mark thousands or decimals. */
   | { type: 'ambiguous'; candidatesMinor: [asThousands: number, asDecimals: number] }

@@ -5,7 +5,7 @@ import type { Bet } from './result';
 
 const AUTO_PRESS_DEFICIT = 2;
 
-export interface SegmentRange {
+interface SegmentRange {
   segment: Segment;
   startIndex: number;
   /** Exclusive. */

@@ -76,7 +76,7 @@ function createMeeting({ roundId, date, courseName }: SharedRound, own: MatchEnt
   };
 }
 
-export interface SharedMatches {
+interface SharedMatches {
   meetings: Meeting[];
   /** The outcome of each match that the two played on the same side. */
   partnerOutcomes: number[];

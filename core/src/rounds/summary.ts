@@ -3,7 +3,7 @@ import { describeRoundWinner, hasOverallWinner } from '../formats/text/standing-
 import { findPlayerSide, getMatchPlayerIds, getMatchTitle, type Side } from './match';
 import type { Round } from './round';
 
-export interface MatchSummary {
+interface MatchSummary {
   id: string;
   title: string;
   playerIds: string[];

@@ -6,7 +6,7 @@ import { createEmptyTally, roundEventPoints, type RoundTallies } from './tally';
 export type MembersByPlayerId = ReadonlyMap<string, EventMember>;
 
 /** By team id or member id: 1 for a win, 0 for a half and −1 for a loss. */
-export type Outcomes = Map<string, number>;
+type Outcomes = Map<string, number>;
 
 export function listTeamIds(playerIds: readonly string[], members: MembersByPlayerId): string[] {
   return [...new Set(playerIds.flatMap((playerId) => members.get(playerId)?.teamId ?? []))];

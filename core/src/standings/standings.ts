@@ -11,7 +11,7 @@ import type { ScheduledRound, StandingsEntry, StandingsRow } from './table';
 /** The `version` of a `changed` message on an event's channel when only a round's scores changed. */
 export const SCORES_ONLY_VERSION = 0;
 
-export interface StandingsRound extends Pick<ScheduledRound, 'label' | 'roundId' | 'courseName' | 'date'> {
+interface StandingsRound extends Pick<ScheduledRound, 'label' | 'roundId' | 'courseName' | 'date'> {
   state: PlayState;
 }
 

@@ -12,7 +12,7 @@ export interface ScheduledRound extends EventRoundResult {
 }
 
 /** A team or a member. */
-export interface Competitor {
+interface Competitor {
   id: string;
   name: string;
   color: TeamColor | null;

@@ -7,7 +7,7 @@ const NOTABLE_WIN_COUNT = 3;
 const NOTABLE_HALF_COUNT = 4;
 
 /** Consecutive holes with the same outcome. */
-export interface HoleRun {
+interface HoleRun {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;
@@ -15,7 +15,7 @@ export interface HoleRun {
   outcome: number;
 }
 
-export type MomentRole = 'opening' | 'turningPoint' | 'goAhead' | 'opponentPeak' | 'rally' | 'streak' | 'halves';
+type MomentRole = 'opening' | 'turningPoint' | 'goAhead' | 'opponentPeak' | 'rally' | 'streak' | 'halves';
 
 export interface Moment extends HoleRun {
   role: MomentRole;

@@ -9,12 +9,12 @@ import { getShortName } from './short-name';
 
 const NOTABLE_STREAK_LENGTH = 2;
 
-export interface StoryRival {
+interface StoryRival {
   personId: string;
   name: string;
 }
 
-export type StoryRivals = [first: StoryRival, second: StoryRival];
+type StoryRivals = [first: StoryRival, second: StoryRival];
 
 /** Returns the two people whose rivalry a story mentions: the first known player of each of the top two sides. */
 export function findStoryRivals(round: Round, result: MatchResult): StoryRivals | null {

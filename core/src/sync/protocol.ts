@@ -17,7 +17,7 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type OpOutcome =
   { opId: string; status: 'applied' | 'superseded' } | { opId: string; status: 'refused'; reason: string };
 
-export interface PublicSnapshot {
+interface PublicSnapshot {
   round: PublicRound;
   version: number;
 }

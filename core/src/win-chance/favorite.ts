@@ -8,7 +8,7 @@ import { getWinChance } from './bet-chance';
 /** An undecided match is never shown as certain. */
 const MAX_LIVE_PERCENTAGE = 99;
 
-export interface Favorite {
+interface Favorite {
   /** Null when both sides round to 50%. */
   name: string | null;
   percentage: number;

@@ -22,30 +22,30 @@ const LOSS = createSinglesRound('B=================');
 const HALF = createSinglesRound('AB================');
 const roundArbitrary = createFinalRoundArbitrary([...MATCH_PLAY_MATCHES, ...TOTALS_MATCHES]);
 
-function summarize(rounds, ownId = 'Ann', otherId = 'Ben') {
+function summarizeRounds(rounds, ownId = 'Ann', otherId = 'Ben') {
   return summarizeRivalry(toSharedRounds(rounds, ownId, otherId));
 }
 
 describe('the record', () => {
   test('counts wins, losses and halves', () => {
-    expect(summarize([WIN, LOSS, HALF, WIN]).record).toEqual({ won: 2, lost: 1, halved: 1 });
+    expect(summarizeRounds([WIN, LOSS, HALF, WIN]).record).toEqual({ won: 2, lost: 1, halved: 1 });
   });
 
   test.each([
     ['live', createSinglesRound('AAA')],
     ['void', createSinglesRound('AAA', { ended: 'void' })],
   ])('ignores a %s match', (_name, round) => {
-    expect(summarize([round]).record).toEqual({ won: 0, lost: 0, halved: 0 });
+    expect(summarizeRounds([round]).record).toEqual({ won: 0, lost: 0, halved: 0 });
   });
 
   test('gives a conceded match to the other side, whoever led', () => {
-    const [meeting] = summarize([concedeMatch(createSinglesRound('AAA'), 'A')]).recentMeetings;
+    const [meeting] = summarizeRounds([concedeMatch(createSinglesRound('AAA'), 'A')]).recentMeetings;
     expect(meeting).toMatchObject({ outcome: -1, marginText: 'by concession' });
   });
 
   test('is kept by format', () => {
     const nassau = createSinglesRound('B'.repeat(18), { match: { format: 'nassau' } });
-    expect(summarize([WIN, nassau]).recordsByFormat).toEqual([
+    expect(summarizeRounds([WIN, nassau]).recordsByFormat).toEqual([
       { format: 'singles', record: { won: 1, lost: 0, halved: 0 } },
       { format: 'nassau', record: { won: 0, lost: 1, halved: 0 } },
     ]);
@@ -57,13 +57,15 @@ describe('the record', () => {
       { format: 'stableford', players: ['Ann', 'Ben', 'Cal'] },
       { scores, ended: 'settle' },
     );
-    expect(summarize([round]).recentMeetings).toMatchObject([{ outcome: 1, marginText: 'by 2 points', points: 0 }]);
+    expect(summarizeRounds([round]).recentMeetings).toMatchObject([
+      { outcome: 1, marginText: 'by 2 points', points: 0 },
+    ]);
   });
 
   test('keeps matches as partners apart', () => {
     const scores = { 'Ann+Ben': '4', 'Cal+Dev': '5' };
     const round = createTestRound({ format: 'scramble', sides: PAIRS }, { scores, ended: 'settle' });
-    expect(summarize([round])).toMatchObject({ record: { won: 0 }, partnerRecord: { won: 1 } });
+    expect(summarizeRounds([round])).toMatchObject({ record: { won: 0 }, partnerRecord: { won: 1 } });
   });
 });
 
@@ -73,38 +75,38 @@ describe('the statistics', () => {
     [[WIN, LOSS], -1],
     [[WIN, HALF], 0],
   ])('streak %#', (rounds, expected) => {
-    expect(summarize(rounds).streak).toBe(expected);
+    expect(summarizeRounds(rounds).streak).toBe(expected);
   });
 
   test('the biggest win has the largest margin', () => {
-    expect(summarize([WIN, BIG_WIN, WIN]).own.biggestWin.marginText).toBe('5&4');
+    expect(summarizeRounds([WIN, BIG_WIN, WIN]).own.biggestWin.marginText).toBe('5&4');
   });
 
   test('holes played after the close-out are not holes won', () => {
-    expect(summarize([BIG_WIN])).toMatchObject({ own: { holesWon: 5 }, other: { holesWon: 0 } });
+    expect(summarizeRounds([BIG_WIN])).toMatchObject({ own: { holesWon: 5 }, other: { holesWon: 0 } });
   });
 
   test('running points include meetings that are too old to be listed', () => {
-    const { recentMeetings } = summarize(Array(25).fill(WIN));
+    const { recentMeetings } = summarizeRounds(Array(25).fill(WIN));
     expect([recentMeetings[0].runningPoints, recentMeetings.at(-1).runningPoints]).toEqual([6, 25]);
   });
 
   test('the average is per 18 holes, with a pick-up as net double bogey', () => {
     const round = createSinglesRound('', { scores: { Ann: '4 X', Ben: '4 4' }, ended: 'settle' });
-    expect(summarize([round]).own.grossAverage).toBe(90);
+    expect(summarizeRounds([round]).own.grossAverage).toBe(90);
   });
 
   test('a shared ball gives no average', () => {
     const scores = { 'Ann+Ben': '4', 'Cal+Dev': '5' };
     const round = createTestRound({ format: 'alternateShot', sides: PAIRS }, { scores, ended: 'settle' });
-    expect(summarize([round], 'Ann', 'Cal').own.grossAverage).toBeNull();
+    expect(summarizeRounds([round], 'Ann', 'Cal').own.grossAverage).toBeNull();
   });
 });
 
 test('both rivals see the same record, points and statistics', () => {
   const property = fc.property(fc.array(roundArbitrary, { maxLength: 4 }), (rounds) => {
-    const ann = summarize(rounds, 'Ann', 'Ben');
-    const ben = summarize(rounds, 'Ben', 'Ann');
+    const ann = summarizeRounds(rounds, 'Ann', 'Ben');
+    const ben = summarizeRounds(rounds, 'Ben', 'Ann');
     expect(ben.record).toEqual({ won: ann.record.lost, lost: ann.record.won, halved: ann.record.halved });
     expect(ben.partnerRecord).toEqual(ann.partnerRecord);
     expect(ben.points + ann.points).toBe(0);
@@ -116,7 +118,7 @@ test('both rivals see the same record, points and statistics', () => {
 
 test('a player’s points against each opponent add up to their settlement', () => {
   const property = fc.property(roundArbitrary, (round) => {
-    const points = round.players.slice(1).map(({ id }) => summarize([round], 'Ann', id).points);
+    const points = round.players.slice(1).map(({ id }) => summarizeRounds([round], 'Ann', id).points);
     const [result] = scoreRound(round).matches;
     expect(sumNumbers(points)).toBeCloseTo(result.isVoid ? 0 : result.points.Ann, 1);
   });
@@ -124,17 +126,17 @@ test('a player’s points against each opponent add up to their settlement', () 
 });
 
 describe('the stroke suggestion', () => {
-  function suggest(rounds, ownId = 'Ann', otherId = 'Ben') {
-    const run = findLopsidedRun(summarize(rounds, ownId, otherId).recentMeetings);
+  function getSuggestion(rounds, ownId = 'Ann', otherId = 'Ben') {
+    const run = findLopsidedRun(summarizeRounds(rounds, ownId, otherId).recentMeetings);
     return suggestStrokes(run, new Map(rounds.map((round, index) => [String(index), round])), ownId, otherId);
   }
 
   test('is absent when the run is close', () => {
-    expect(suggest([WIN, WIN, LOSS, WIN])).toBeNull();
+    expect(getSuggestion([WIN, WIN, LOSS, WIN])).toBeNull();
   });
 
   test('levels the run', () => {
-    expect(suggest([WIN, WIN, WIN], 'Ben', 'Ann')).toEqual({
+    expect(getSuggestion([WIN, WIN, WIN], 'Ben', 'Ann')).toEqual({
       extraStrokes: 2,
       actualRecord: { won: 0, lost: 3, halved: 0 },
       replayedRecord: { won: 0, lost: 0, halved: 3 },
@@ -143,11 +145,11 @@ describe('the stroke suggestion', () => {
 
   test('levels the margins when an odd number of matches cannot be level', () => {
     const rout = createSinglesRound('============AAAAAA');
-    expect(suggest([rout, rout, WIN], 'Ben', 'Ann').extraStrokes).toBeGreaterThan(3);
+    expect(getSuggestion([rout, rout, WIN], 'Ben', 'Ann').extraStrokes).toBeGreaterThan(3);
   });
 
   test('is the same from the winner’s side', () => {
-    expect(suggest([WIN, WIN, WIN]).extraStrokes).toBe(-2);
+    expect(getSuggestion([WIN, WIN, WIN]).extraStrokes).toBe(-2);
   });
 
   test('gives the record that raising the loser’s handicap would have', () => {
@@ -155,8 +157,8 @@ describe('the stroke suggestion', () => {
       ['AA=B=A====A=======', '=A===A==B=A===A===', 'A=====A=======B=AA', '=========AAAA====='].map((holeWinners) =>
         createSinglesRound(holeWinners, { indexes }),
       );
-    const { extraStrokes, replayedRecord } = suggest(createRounds({ Ann: 2 }), 'Ben', 'Ann');
-    expect(summarize(createRounds({ Ann: 2, Ben: extraStrokes }), 'Ben', 'Ann').record).toEqual(replayedRecord);
+    const { extraStrokes, replayedRecord } = getSuggestion(createRounds({ Ann: 2 }), 'Ben', 'Ann');
+    expect(summarizeRounds(createRounds({ Ann: 2, Ben: extraStrokes }), 'Ben', 'Ann').record).toEqual(replayedRecord);
   });
 });
 

@@ -18,12 +18,13 @@ import type { AppEnv } from '../http/env';
 import { validateInput } from '../http/validation';
 import { changeEvent, type EventChange, type Requester } from './change-event';
 import { listEvents } from './event-list';
-import { createEvent, deleteEvent, getEventDetail, removeTeam, saveSettings, saveTeam } from './events';
+import { createEvent, deleteEvent, getEventDetail, saveSettings } from './events';
 import { requestToJoin } from './join-requests';
 import { acceptEventInvitation, decideJoinRequest, getEventInvitation } from './joining';
 import { removeMember } from './member-removal';
 import { addMembers, updateMembers } from './members';
 import { deleteEventRound, removePlan, savePlans } from './plans';
+import { removeTeam, saveTeam } from './teams';
 
 const validateId = validateInput('param', idParamSchema);
 const validateItemId = validateInput('param', eventItemParamSchema);

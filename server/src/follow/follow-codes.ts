@@ -14,7 +14,7 @@ const MISSES_PER_ADDRESS: RateLimit = {
   message: 'Too many wrong codes from this network. Try again in 10 minutes.',
 };
 
-export interface FollowTarget {
+interface FollowTarget {
   type: 'round' | 'event';
   id: string;
 }

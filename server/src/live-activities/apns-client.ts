@@ -7,7 +7,7 @@ import type { Settings } from '../settings';
 const SETTING_NAMES = ['APNS_URL', 'APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'] as const;
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'DeviceTokenNotForTopic', 'ExpiredToken', 'Unregistered'];
 
-export interface LiveActivityPush {
+interface LiveActivityPush {
   pushToken: string;
   content: LockScreenContent;
   /** Epoch seconds. iOS discards a push whose timestamp is not newer than the last one. */

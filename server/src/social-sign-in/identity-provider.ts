@@ -1,7 +1,7 @@
 import type { SocialProvider } from '@golf/core';
 import type { IdTokenVerifier } from './id-tokens';
 
-export interface RefreshTokenApi {
+interface RefreshTokenApi {
   /** Returns the refresh token, or null when `authorizationCode` is invalid or was not issued to `subject`. */
   redeemCode(authorizationCode: string, subject: string): Promise<string | null>;
   revokeToken(refreshToken: string): Promise<void>;

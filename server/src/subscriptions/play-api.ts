@@ -33,7 +33,7 @@ const playPurchaseSchema = z.object({
   ),
 });
 
-export type PlayPurchase = z.infer<typeof playPurchaseSchema>;
+type PlayPurchase = z.infer<typeof playPurchaseSchema>;
 
 /** A client of the Google Play Developer API. */
 export interface PlayApi {

@@ -10,7 +10,7 @@ import { explainHoles, explainStandingHoles, sliceBetHoles, type HoleReason } fr
 import { formatStandingTotal, isScoredToPar } from './standing-text';
 
 /** One part of a player's points in a match: a bet, a skin, an opponent or a finishing position. */
-export interface PointReason {
+interface PointReason {
   title: string;
   reason: string;
   points: number;

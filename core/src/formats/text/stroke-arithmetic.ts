@@ -9,7 +9,7 @@ import { getTee, type PublicRound } from '../../rounds/round';
 import type { MatchResult } from '../result';
 import type { ScoredBall } from '../scored-ball';
 
-export interface ArithmeticStep {
+interface ArithmeticStep {
   label: string;
   text: string;
 }

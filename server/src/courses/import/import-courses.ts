@@ -7,7 +7,7 @@ import { markDuplicateCourses } from './mark-duplicates';
 
 const BATCH_SIZE = 1000;
 
-export interface Rejection {
+interface Rejection {
   lineNumber: number;
   reason: string;
 }
