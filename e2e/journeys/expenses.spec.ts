@@ -30,7 +30,7 @@ test('a recorded repayment leaves Settle up', async ({ server, openPhone }) => {
   const page = await openExpenses(server, openPhone);
   await addExpense(page, DINNER);
   await tapButton(page, 'Settle up');
-  await tapButton(page, 'Record: Bo pays Ann £30.00');
+  await tapButton(page, 'Mark paid: Bo pays Ann £30.00');
   await tapButton(page, 'Save repayment');
   await expect.poll(() => readPayments(page)).toEqual(['Cy pays Ann £30.00']);
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -12,11 +12,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ glyph: GlyphComponent, color = 'text', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ glyph: GlyphComponent, color = 'text', size = 22 }: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <GlyphComponent color={colors[color]} size={size} strokeWidth={2.25} />
     </View>
   );
-}
+});

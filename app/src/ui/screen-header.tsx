@@ -28,7 +28,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     padding: SPACING.xs,
   },
-  titles: { flex: 1, minWidth: 0 },
+  titles: { flex: 1, minWidth: 0, paddingRight: SPACING.xs },
   indented: { paddingLeft: SPACING.md },
 }));
 

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { describeError, isAccessError } from '../api/errors';
 import { Banner } from './banner';
@@ -21,19 +21,20 @@ export function LoadingState(): ReactNode {
   );
 }
 
-/** `message` says what to do next, and `children` holds the button that does it. */
-export function EmptyState({
-  title,
-  message,
-  children,
-}: {
+interface EmptyStateProps {
   title: string;
+  /** Says what to do next. */
   message: string;
+  /** Defaults to the app's mark. */
+  art?: ComponentType<{ size: number }>;
+  /** The button that does what `message` says. */
   children?: ReactNode;
-}): ReactNode {
+}
+
+export function EmptyState({ title, message, art: Art = FlagArt, children }: EmptyStateProps): ReactNode {
   return (
     <Column style={styles.centered}>
-      <FlagArt size={132} />
+      <Art size={132} />
       <Text variant="title" role="heading" aria-level={2} isCentered>
         {title}
       </Text>

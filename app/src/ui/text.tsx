@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { TYPOGRAPHY, useColors, type ColorName } from './theme';
+import { createThemedStyles, TYPOGRAPHY, type ColorName } from './theme';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
@@ -13,6 +13,9 @@ interface TextProps extends NativeTextProps {
 const MAX_DISPLAY_LENGTH = 30;
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   centered: { textAlign: 'center' },
@@ -24,11 +27,11 @@ export function getHeadlineVariant(headline: string): TextVariant {
 }
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.figure.fontSize ? 1.4 : 2}
-      style={[styles.base, variantStyles[variant], isCentered && styles.centered, { color: colors[color] }, style]}
+      style={[styles.base, variantStyles[variant], isCentered && styles.centered, colorStyles[color], style]}
       {...props}
     />
   );

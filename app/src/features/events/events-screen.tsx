@@ -8,6 +8,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { TrophyArt } from '../../ui/trophy-art';
 import { useAction } from '../../ui/use-action';
 import { EventCard } from './event-card';
 import { useEventList } from './use-event-list';
@@ -51,6 +52,7 @@ function EventSections({ events, friendEvents, onRequested }: EventList & { onRe
     return (
       <EmptyState
         title="No events yet"
+        art={TrophyArt}
         message="Plan a trip or run a season: teams, matchups, standings and expenses. Only the organizer needs Pro, and your friends’ events appear here."
       />
     );

@@ -36,8 +36,8 @@ export function SettleUpSheet({ book, memberId, onRecordPayment, onClose, childr
           </Row>
         </Column>
         <Button
-          label="Record"
-          accessibilityLabel={`Record: ${parties} ${amount}`}
+          label="Mark paid"
+          accessibilityLabel={`Mark paid: ${parties} ${amount}`}
           variant="secondary"
           onPress={() => onRecordPayment(payment, currency)}
         />

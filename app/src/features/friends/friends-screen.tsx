@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { RivalsArt } from '../../ui/rivals-art';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState, QueryView } from '../../ui/states';
@@ -71,6 +72,7 @@ export function FriendsScreen(): ReactNode {
                 people.length === 0 && (
                   <EmptyState
                     title="No friends yet"
+                    art={RivalsArt}
                     message="Add the people you play. They join your rounds in one tap, and every match goes on the record."
                   />
                 )

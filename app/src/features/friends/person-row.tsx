@@ -13,7 +13,6 @@ import { RowActions } from './row-actions';
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    paddingRight: SPACING.sm,
     backgroundColor: colors.surface,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
@@ -25,7 +24,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
+    paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
   },
 }));

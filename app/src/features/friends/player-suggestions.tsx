@@ -17,7 +17,7 @@ interface PlayerSuggestionsProps {
   onAdd(candidate: PlayerCandidate): void;
 }
 
-/** The friends and past guests who are not among `addedPeople`, each added with one tap. */
+/** The friends and past guests who are not among `addedPeople`, friends first, each added with one tap. */
 export function PlayerSuggestions({ addedPeople, onAdd }: PlayerSuggestionsProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const addedIds = new Set(addedPeople.map((person) => person.userId ?? person.guestId));
@@ -25,7 +25,9 @@ export function PlayerSuggestions({ addedPeople, onAdd }: PlayerSuggestionsProps
   if (candidates.length === 0) return null;
 
   const normalizedText = normalizeSearchText(searchText);
-  const matchingCandidates = candidates.filter(({ name }) => normalizeSearchText(name).includes(normalizedText));
+  const matchingCandidates = candidates
+    .filter(({ name }) => normalizeSearchText(name).includes(normalizedText))
+    .sort((left, right) => Number(left.userId === null) - Number(right.userId === null));
   const addCandidate = (candidate: PlayerCandidate): void => {
     setSearchText('');
     onAdd(candidate);
@@ -47,6 +49,11 @@ export function PlayerSuggestions({ addedPeople, onAdd }: PlayerSuggestionsProps
           />
         ))}
       </Panel>
+      {matchingCandidates.length > MAX_ROW_COUNT && (
+        <Text variant="caption" color="textMuted">
+          And {matchingCandidates.length - MAX_ROW_COUNT} more. Type a name to find them.
+        </Text>
+      )}
       {matchingCandidates.length === 0 && <Text color="textMuted">Nobody by that name. Add them as a guest.</Text>}
     </Section>
   );

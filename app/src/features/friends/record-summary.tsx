@@ -8,13 +8,13 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { countMatches, describeRecord } from '../rivalries/outcomes';
 import { RecordBar } from '../rivalries/record-bar';
-import { useRivalry } from '../rivalries/use-rivalry';
+import { useRecords } from '../rivalries/use-records';
 
 const styles = StyleSheet.create({ summary: { minWidth: 56, marginRight: SPACING.xs } });
 
 /** Ends a row with the user's won-lost-halved record, or with a chevron until there is one. */
 export function RecordSummary({ opponentId }: { opponentId: string }): ReactNode {
-  const record = useRivalry(opponentId).data?.record;
+  const record = useRecords().data?.[opponentId];
   if (!record || countMatches(record) === 0) return <Icon glyph={ChevronRight} color="textMuted" size={18} />;
   return (
     <Column accessible role="img" aria-label={`You ${describeRecord(record)}`} gap="xxs" style={styles.summary}>

@@ -1,5 +1,12 @@
-import { FORMATS, formatSigned, formatWinRecord, getItem } from '@golf/core';
-import type { RecentMeeting, RivalryReply, WinRecord } from '@golf/core';
+import {
+  FORMATS,
+  formatSigned,
+  formatWinRecord,
+  getItem,
+  type RecentMeeting,
+  type RivalryReply,
+  type WinRecord,
+} from '@golf/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,6 +15,7 @@ import { Button } from '../../ui/button';
 import { formatDate } from '../../ui/format-date';
 import { Column, Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { RivalsArt } from '../../ui/rivals-art';
 import { Section } from '../../ui/section';
 import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
@@ -115,6 +123,7 @@ function OpponentSections({ rivalry, opponentName }: RivalryViewProps): ReactNod
     return (
       <EmptyState
         title="No rivalry yet"
+        art={RivalsArt}
         message={`Finish a match against ${opponentName}, and the record starts here.`}
       />
     );

@@ -24,8 +24,8 @@ export function StrokeSuggestionPanel({ suggestion, opponentName }: StrokeSugges
             {extraStrokes > 0 ? `Ask ${opponentName} for ${strokes}` : `Offer ${opponentName} ${strokes}`}
           </Text>
           <Text variant="caption" color="textMuted">
-            With that on top of the usual strokes for 18 holes, your last {countMatches(actualRecord)} matches would
-            have gone {formatWinRecord(replayedRecord)} instead of {formatWinRecord(actualRecord)}.
+            {formatWinRecord(actualRecord)} would have been {formatWinRecord(replayedRecord)} over your last{' '}
+            {countMatches(actualRecord)} matches, with that on top of the usual strokes for 18 holes.
           </Text>
         </Column>
       </Row>

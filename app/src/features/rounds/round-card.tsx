@@ -1,6 +1,6 @@
 import { formatCount, formatSigned, joinNames, type RoundStatus, type RoundSummary } from '@golf/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../account/context';
 import { formatDate } from '../../ui/format-date';
@@ -33,7 +33,13 @@ export function RoundStatusTag({ status }: { status: RoundStatus }): ReactNode {
 }
 
 /** A live round is filled with the leading side's colour. `action` is a button under the summary. */
-export function RoundCard({ summary, action }: { summary: RoundSummary; action?: ReactNode }): ReactNode {
+export const RoundCard = memo(function RoundCard({
+  summary,
+  action,
+}: {
+  summary: RoundSummary;
+  action?: ReactNode;
+}): ReactNode {
   const { userId } = useAccount();
   const myPlayerId = summary.players.find((player) => player.userId === userId)?.id ?? '';
   const myMatches = summary.matches.filter((match) => match.playerIds.includes(myPlayerId));
@@ -85,4 +91,4 @@ export function RoundCard({ summary, action }: { summary: RoundSummary; action?:
       {action ? <View style={styles.action}>{action}</View> : null}
     </Panel>
   );
-}
+});

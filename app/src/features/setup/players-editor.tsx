@@ -6,8 +6,9 @@ import {
   FREE_PLAYER_LIMIT_MESSAGE,
   getTee,
   listGroups,
+  type PlayerCandidate,
+  type RoundPlayer,
 } from '@golf/core';
-import type { PlayerCandidate, RoundPlayer } from '@golf/core';
 import Link from 'lucide-react-native/icons/link';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
@@ -78,13 +79,7 @@ export function PlayersEditor({ syncedRound, round, result }: OpenRound): ReactN
             isFlexible
             onPress={() => setOpenSheet('guest')}
           />
-          <Button
-            label="Invite"
-            variant="secondary"
-            icon={Link}
-            isFlexible
-            onPress={() => setOpenSheet('invitation')}
-          />
+          <Button label="Invite" variant="secondary" icon={Link} onPress={() => setOpenSheet('invitation')} />
         </Row>
       </Section>
       <PlayerSuggestions addedPeople={round.players} onAdd={(candidate) => addPlayer(candidate).catch(showError)} />

@@ -29,6 +29,7 @@ interface RoundMatchesProps extends Pick<LeaderboardViewProps, 'onOpenRound'> {
 
 const styles = StyleSheet.create({
   band: { paddingHorizontal: SPACING.md },
+  note: { marginTop: -SPACING.lg },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginVertical: -SPACING.sm },
 });
 
@@ -71,7 +72,15 @@ export function LeaderboardView({ leaderboard, onOpenRound, onOpenRow }: Leaderb
       {cup && (
         <Panel isPadded fill="band" style={styles.band}>
           <CupRace cup={cup} />
-          {clinchNotes.length > 0 && <Text color="onBand">{clinchNotes.join('\n')}</Text>}
+          {clinchNotes.length > 0 && (
+            <Column gap="xs">
+              {clinchNotes.map((note) => (
+                <Text key={note} color="onBand">
+                  {note}
+                </Text>
+              ))}
+            </Column>
+          )}
           {chanceNote !== null && (
             <Text variant="caption" color="onBandMuted">
               {chanceNote}
@@ -88,6 +97,7 @@ export function LeaderboardView({ leaderboard, onOpenRound, onOpenRow }: Leaderb
           </Panel>
         </Section>
       )}
+
       <StandingsTable title="Teams" rows={leaderboard.teamRows} scoringMode={scoringMode} onOpenRow={onOpenRow} />
       <StandingsTable
         title={getMemberTableTitle(leaderboard)}
@@ -95,6 +105,13 @@ export function LeaderboardView({ leaderboard, onOpenRound, onOpenRow }: Leaderb
         scoringMode={scoringMode}
         onOpenRow={onOpenRow}
       />
+      {leaderboard.memberRows.some((row) => row.projection !== null) && (
+        <Text variant="caption" color="textMuted" style={styles.note}>
+          {scoringMode === 'pointsRace'
+            ? 'Projections assume that everyone on the course finishes in net pars.'
+            : 'Projections assume that live matches end as they stand.'}
+        </Text>
+      )}
       {featuredRounds.filter((round) => round.state !== 'live').map(renderRound)}
     </>
   );

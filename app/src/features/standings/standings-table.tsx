@@ -27,15 +27,6 @@ export function StandingsTable({ title, rows, scoringMode, onOpenRow }: Standing
   if (rows.length === 0) return null;
   return (
     <Section title={title}>
-      {rows.some((row) => row.projection !== null) && (
-        <Text variant="caption" color="textMuted">
-          Projections assume that{' '}
-          {scoringMode === 'pointsRace'
-            ? 'everyone on the course finishes in net pars'
-            : 'live matches end as they stand'}
-          .
-        </Text>
-      )}
       <Panel role="list" aria-label={title}>
         {rows.map((row) => (
           <View key={row.id} role="listitem" aria-label={`${row.rank}. ${row.name}, ${describeEventPoints(row.total)}`}>

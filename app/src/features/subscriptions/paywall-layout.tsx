@@ -3,8 +3,8 @@ import { Hero } from '../../ui/hero';
 import { Column } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
+import { TrophyArt } from '../../ui/trophy-art';
 import { PaidFeatures } from './paid-features';
-import { TrophyArt } from './trophy-art';
 
 /** `children` follow the list of paid features. */
 export function PaywallLayout({ footer, children }: { footer: ReactNode; children?: ReactNode }): ReactNode {

@@ -7,8 +7,8 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { showError } from '../../ui/toasts';
+import { TrophyArt } from '../../ui/trophy-art';
 import { describeStatus } from './subscription-text';
-import { TrophyArt } from './trophy-art';
 import { useEntitlements, useEntitlementStatus } from './use-entitlements';
 
 const useStyles = createThemedStyles((colors) => ({

@@ -10,6 +10,7 @@ import type { BoardPage } from './pages';
 
 const styles = StyleSheet.create({
   line: { flex: 1, maxHeight: 60 },
+  matchLine: { flex: 1, maxHeight: 84 },
   columns: { alignItems: 'stretch', gap: SPACING.xl },
 });
 
@@ -18,7 +19,7 @@ export function BoardPageView({ page, leaderboard }: { page: BoardPage; leaderbo
     return (
       <Column gap="xs" isFlexible>
         {page.matches.map((match) => (
-          <View key={match.id} style={styles.line}>
+          <View key={match.id} style={styles.matchLine}>
             <MatchLine match={match} teams={leaderboard.teams} isWide />
           </View>
         ))}

@@ -1,17 +1,13 @@
 import { formatHandicapIndex, type JoinDecision, type JoinRequest } from '@golf/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../ui/avatar';
-import { Button } from '../../../ui/button';
-import { Panel, Row } from '../../../ui/layout';
+import { Panel } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { RequestButtons } from '../../../ui/request-buttons';
 import { Section } from '../../../ui/section';
-import { SPACING } from '../../../ui/theme';
 import { useAction } from '../../../ui/use-action';
 import type { EventProps } from '../event-gate';
 import { useEventApi } from '../use-event-api';
-
-const styles = StyleSheet.create({ actions: { padding: SPACING.sm } });
 
 function JoinRequestCard({ event, request }: EventProps & { request: JoinRequest }): ReactNode {
   const eventApi = useEventApi(event.id);
@@ -25,24 +21,13 @@ function JoinRequestCard({ event, request }: EventProps & { request: JoinRequest
         title={name}
         subtitle={`@${username} · Index ${formatHandicapIndex(handicapIndex)}`}
       />
-      <Row style={styles.actions}>
-        <Button
-          label="Decline"
-          accessibilityLabel={`Decline ${name}`}
-          variant="plain"
-          isFlexible
-          isDisabled={isBusy}
-          onPress={() => decideRequest('declined')}
-        />
-        <Button
-          label="Approve"
-          accessibilityLabel={`Approve ${name}`}
-          variant="secondary"
-          isFlexible
-          isDisabled={isBusy}
-          onPress={() => decideRequest('approved')}
-        />
-      </Row>
+      <RequestButtons
+        requesterName={name}
+        acceptLabel="Approve"
+        isBusy={isBusy}
+        onAccept={() => decideRequest('approved')}
+        onDecline={() => decideRequest('declined')}
+      />
     </Panel>
   );
 }

@@ -57,7 +57,9 @@ function GroupPanel({
   return (
     <Panel role="group" aria-label={groupName}>
       <TeeSheetCell
-        label={`${groupName} tee time: ${teeTime === null ? 'none' : formatTime(teeTime)}`}
+        label={
+          teeTime === null ? `${groupName}: set a tee time` : `${groupName} ${formatTime(teeTime)}: change the tee time`
+        }
         style={styles.header}
         onPress={actions && (() => actions.onSelectGroup(groupIndex))}
       >

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { useColors } from '../../ui/theme';
+import { useColors } from './theme';
 
 /** A cup in front of the two sides' colours, at the slant of the app's tags. */
 export function TrophyArt({ size }: { size: number }): ReactNode {
@@ -20,7 +20,7 @@ export function TrophyArt({ size }: { size: number }): ReactNode {
           />
           <Path d="M34 6 H86 V36 Q86 62 65 68 V84 L76 94 H44 L55 84 V68 Q34 62 34 36 Z" fill={colors.accent} />
           <Path d="M52 18 H55.5 L74 27 L55.5 36 V52 H52 Z" fill={colors.onAccent} />
-          <Path d="M36 94 H84 V112 H36 Z" fill={colors.onBand} />
+          <Path d="M36 94 H84 V112 H36 Z" fill={colors.onBandMuted} />
           <Path d="M48 101 H72 V105 H48 Z" fill={colors.band} />
         </G>
       </Svg>
