@@ -105,7 +105,7 @@ test('the strokes preview follows the allowance and opens into the arithmetic', 
   await fillField(page, 'Allowance %', '75');
   await page.getByText('75% of 15 = 11.25, so 11').scrollIntoViewIfNeeded();
   await captureScreen(page, 'stroke-arithmetic');
-  await tapButton(page, /^Change game/);
+  await tapButton(page, /Change game/);
   await captureScreen(page, 'format-list');
 });
 

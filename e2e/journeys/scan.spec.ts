@@ -90,7 +90,7 @@ test('journey: scan', async ({ server, openPhone }) => {
   await tapButton(page, /^Thomas Okafor/);
   await tapButton(page, 'Next: game');
   await tapButton(page, /^Singles/);
-  await tapButton(page, /^Change game/);
+  await tapButton(page, /Change game/);
   await tapButton(page.getByRole('dialog'), /^Nassau/);
   await tapButton(page, 'Save match');
   await captureScreen(page, 'upload-game');
@@ -174,7 +174,7 @@ test('an uploaded Wolf card asks for each hole’s pick, then gives the result',
   }
   await tapButton(page, 'Next: game');
   await tapButton(page, /^Skins/);
-  await tapButton(page, /^Change game/);
+  await tapButton(page, /Change game/);
   await tapButton(page.getByRole('dialog'), /^Wolf/);
   await saveMatch(page);
   await tapButton(page, 'Next: the wolf’s picks');

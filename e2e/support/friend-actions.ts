@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { fillField, openTab, tapButton } from './actions';
 
 /** Starts on any tab, and ends on the Friends tab. */
-export async function sendFriendRequest(page, { username, displayName }) {
+async function sendFriendRequest(page, { username, displayName }) {
   await openTab(page, 'Friends');
   await tapButton(page, 'Add a friend');
   await fillField(page, 'Name or username', username);
@@ -12,7 +12,7 @@ export async function sendFriendRequest(page, { username, displayName }) {
 }
 
 /** Starts on any tab, and ends on the Friends tab. */
-export async function acceptFriendRequest(page, { displayName }) {
+async function acceptFriendRequest(page, { displayName }) {
   await openTab(page, 'Friends');
   await tapButton(page, `Accept ${displayName}`);
   await expect(page.getByRole('button', { name: `Accept ${displayName}` })).toBeHidden();

@@ -6,6 +6,7 @@ export function createRandom(seed) {
   const nextFraction = () => createHash('sha256').update(`${seed}:${drawCount++}`).digest().readUInt32BE() / 2 ** 32;
   const nextInteger = (min, max) => min + Math.floor(nextFraction() * (max - min + 1));
   return {
+    nextFraction,
     nextInteger,
     nextBoolean: (probability = 0.5) => nextFraction() < probability,
     pickItem: (items) => items[nextInteger(0, items.length - 1)],

@@ -20,7 +20,7 @@ export async function addGuest(page, name, handicapIndex) {
 /** Opens the match sheet from step 4 and selects `formatName`. */
 export async function pickFormat(page, formatName) {
   await tapButton(page, 'Add a match');
-  await tapButton(page, /^Change game/);
+  await tapButton(page, /Change game/);
   await tapButton(page.getByRole('dialog'), new RegExp(`^${formatName}`));
 }
 

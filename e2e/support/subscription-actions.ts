@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getVisibleText, tapButton } from './actions';
 
-export function getPaywallHeading(page) {
+function getPaywallHeading(page) {
   return page.getByRole('heading', { name: 'Golf Match Pro', level: 1 });
 }
 

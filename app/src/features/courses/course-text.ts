@@ -7,7 +7,7 @@ export function describeTee({ rating, slope, pars }: Tee): string {
   return `${rating.toFixed(1)} / ${slope} · Par ${sumNumbers(pars)}`;
 }
 
-export function describeLocation({ city, region }: CourseDetail): string {
+function describeLocation({ city, region }: CourseDetail): string {
   return [city, region].filter(Boolean).join(', ');
 }
 

@@ -31,6 +31,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
+  equalShare: { flexBasis: 0 },
   label: { fontSize: 14 },
   value: { flexShrink: 0, fontSize: 16 },
 }));
@@ -46,7 +47,7 @@ const FigureStrip = memoByValue(function FigureStrip({
   return (
     <Row gap="xxs" isWrapping={isWrapping} style={styles.figures}>
       {figures.map(({ label, value, side }, index) => (
-        <View key={index} style={styles.figure}>
+        <View key={index} style={[styles.figure, !isWrapping && styles.equalShare]}>
           <SlantedFill color={side ? getSideFill(side) : 'bandRaised'} />
           <Text variant="figure" color={side ? 'onSide' : 'onBandMuted'} numberOfLines={1} style={styles.label}>
             {label}

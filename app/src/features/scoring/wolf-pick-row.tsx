@@ -62,7 +62,7 @@ export const WolfPickRow = memoByValue(function WolfPickRow({ players, turn, onP
               variant="figure"
               color={isSelected ? 'onSelected' : 'text'}
               isCentered
-              numberOfLines={2}
+              numberOfLines={1}
               style={styles.choiceText}
             >
               {partnerId === null ? 'Alone' : getPlayer({ players }, partnerId).name}

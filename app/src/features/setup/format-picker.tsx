@@ -49,7 +49,7 @@ export function FormatCard({ format, onPress }: { format: Format; onPress(): voi
   const styles = useStyles();
   const { name, summary } = FORMATS[format];
   return (
-    <Touchable aria-label={`Change game: ${name}. ${summary}`} onPress={onPress} style={styles.card}>
+    <Touchable onPress={onPress} style={styles.card}>
       <Row>
         <Icon glyph={FORMAT_ICONS[format]} color="accent" />
         <Column isFlexible>
