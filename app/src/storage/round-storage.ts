@@ -29,14 +29,15 @@ export class RoundStorage {
   async listStartupRoundIds(): Promise<string[]> {
     const { ownerId } = this.database;
     const rows = await this.database.readRows<{ id: string }>(
-      `with own_rounds as (select rowid as sequence, id, updated_at from rounds where owner_id = ?),
-         own_ops as (select sequence, round_id from pending_ops where owner_id = ?)
-       select id from (
-         select id from (select id from own_rounds order by updated_at desc limit ?)
-         union select round_id from own_ops union select round_id from notices where owner_id = ?
-       ) as startup left join own_rounds using (id)
-       order by updated_at nulls last, (select min(sequence) from own_ops where round_id = startup.id), sequence`,
-      [ownerId, ownerId, RECENT_ROUND_COUNT, ownerId],
+      `select id from (
+         select * from (select owner_id, id from rounds where owner_id = ? order by updated_at desc limit ?)
+         union select owner_id, round_id from pending_ops union select owner_id, round_id from notices
+       ) as startup left join rounds using (owner_id, id)
+       where owner_id = ?
+       order by updated_at nulls last,
+         (select min(sequence) from pending_ops where owner_id = startup.owner_id and round_id = startup.id),
+         rounds.rowid`,
+      [ownerId, RECENT_ROUND_COUNT, ownerId],
     );
     return rows.map((row) => row.id);
   }
