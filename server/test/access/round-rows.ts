@@ -167,7 +167,8 @@ export const ROUND_ROWS = [
   },
   {
     route: 'GET /api/guests/claims/:token',
-    allowed: listAccountsExcept('blocked'),
+    allowed: listAccountsExcept('blocked', ...PLAYERS),
+    conflict: PLAYERS,
     createInput: ({ round }) => ({ params: [round.guestToken] }),
   },
   {
