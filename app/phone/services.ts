@@ -2,6 +2,7 @@ import { openAsync } from '@op-engineering/op-sqlite';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { Services } from '../src/services/services';
+import { enableWriteAheadLog } from '../src/storage/local-database';
 import { createLiveActivityLockScreen } from './lock-screen/live-activity';
 import { createOngoingNotificationLockScreen } from './lock-screen/ongoing-notification';
 import { createNetwork } from './network';
@@ -20,7 +21,7 @@ export function createPhoneServices(): Services {
   return {
     serverUrl: getServerUrl(),
     createId: randomUUID,
-    openDatabase: (name) => openAsync({ name }),
+    openDatabase: (name) => openAsync({ name }).then(enableWriteAheadLog),
     sessionStorage,
     network: createNetwork(),
     sharing,
