@@ -1,6 +1,6 @@
 import { formatHandicapIndex, type EventMember, type MemberUpdate } from '@golf/core';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useAccount } from '../../../account/context';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
