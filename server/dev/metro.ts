@@ -5,7 +5,7 @@ import { copyPublicFilesToDevEntry, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../.
 
 const DEV_ENTRY_DIRECTORY = fileURLToPath(new URL('../../app/dev', import.meta.url));
 const POLL_INTERVAL_MS = 250;
-const SPLIT_BUNDLE_PATH = /(?<=")\/[^"\s]+\.bundle\?[^"\s]*modulesOnly=[^"\s]+/g;
+const SPLIT_BUNDLE_PATH = /(?<=")\/app\/[^"\s]+\.bundle\?[^"\s]+/g;
 
 export function startMetro(port: number): ChildProcess {
   copyPublicFilesToDevEntry();
@@ -23,7 +23,7 @@ async function fetchBundle(bundleUrl: URL): Promise<string> {
   return bundleText;
 }
 
-/** Resolves once Metro serves the page and has built its entry bundle and the bundles that the entry loads. */
+/** Resolves once Metro serves the page and has built its entry bundle and the bundles split from the app. */
 export async function waitForBundle(metroUrl: string): Promise<void> {
   let page: Response | null = null;
   while (!page?.ok) {
