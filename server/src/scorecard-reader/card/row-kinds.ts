@@ -95,7 +95,10 @@ function isHandicapRow(row: CardRow): boolean {
     row,
     (cells) => new Set(findHoleHandicaps(cells).filter((value) => value !== undefined)).size,
   );
-  if (HANDICAP_LABEL.test(row.label)) return distinctFraction >= MIN_LEGAL_FRACTION.labelled;
+  if (HANDICAP_LABEL.test(row.label)) {
+    // A column of scores can be headed "Strokes" too.
+    return distinctFraction >= MIN_LEGAL_FRACTION[hasRepeatedValues(row) ? 'unlabelled' : 'labelled'];
+  }
   const values = findHoleHandicaps(getHoleCells(row)).filter((value) => value !== undefined);
   const isAscending = values.every((value, index) => value >= (values[index - 1] ?? 0));
   const isTooHighForScores = countItems(values, (value) => value > HOLES_PER_NINE + 1) >= values.length / 3;

@@ -7,6 +7,7 @@ import { CELL_HEIGHT, type CellInk } from './ink';
 const MIN_INK = 0.055;
 const MIN_PEAK_INK = 0.1;
 const PEAK_QUANTILE = 0.99;
+const FULL_INK_QUANTILE = 0.85;
 /** A pixel belongs to a stroke from this fraction of the peak darkness. */
 export const STROKE_THRESHOLD = 0.28;
 const MIN_STROKE_PIXEL_COUNT = 8;
@@ -71,7 +72,7 @@ export function createGlyph(ink: Plane, pixels: Point[]): Glyph {
   for (const { x, y } of pixels) mask.setValue(x, y, 1);
   const fullInk = getQuantile(
     pixels.map(({ x, y }) => ink.getValue(x, y)),
-    0.85,
+    FULL_INK_QUANTILE,
   );
   return {
     ink: dilatePlane(mask, 1).mapValues((value, x, y) => Math.min(1, (value * ink.getValue(x, y)) / fullInk)),

@@ -59,7 +59,7 @@ function findPrintedLines(characters: GridCharacter[], row: Interval): number[] 
 
 /** Returns the rows of `grid`, split where lines of print have no ruled line between them. */
 export function splitUnruledRows({ rows, isVertical, isRuled }: NineGrid, characters: GridCharacter[]): Interval[] {
-  if (isVertical) return rows;
+  if (isVertical || rows.length === 0) return rows;
   const usualHeight = getMedian(rows.map(getLength));
   // The first and last rows of print need not have a line on their outer side.
   const boundaries = [...rows.map(({ start }) => start), ...rows.slice(-1).map(({ end }) => end)];

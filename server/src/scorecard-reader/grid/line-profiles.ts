@@ -6,7 +6,7 @@ import { createOffsets } from '../statistics';
 import type { Interval } from './interval';
 
 /** Lines are measured at this many pixels for each grid unit, which is about one cell. */
-export const PIXELS_PER_UNIT = 40;
+const PIXELS_PER_UNIT = 40;
 const SEGMENT_WIDTH = 5;
 const SEGMENTS_PER_BAND = PIXELS_PER_UNIT / SEGMENT_WIDTH;
 const DERIVATIVE_RADIUS = 2;

@@ -27,6 +27,7 @@ const DIRECTION_STEP = 0.012;
 /** Prose and the paper's edge should not steer the table's rows. */
 const UNRULED_LINE_WEIGHT = 0.25;
 const MIN_CERTAIN_ROW_COUNT = 6;
+const USUAL_HEIGHT_QUANTILE = 0.35;
 const MIN_LINE_STRENGTH = 0.33;
 /** The top and bottom edges of dense print are weaker than this. */
 const CERTAIN_LINE_STRENGTH = 0.66;
@@ -38,7 +39,7 @@ function createRows(lines: Peak[]): Interval[] {
   const isCertain = ({ strength }: Peak): boolean => strength >= CERTAIN_LINE_STRENGTH;
   const createRowsBetween = (peaks: Peak[]): Interval[] => createIntervals(peaks.map(({ position }) => position));
   const heights = createRowsBetween(lines.filter(isCertain)).map(getLength);
-  const rowHeight = heights.length >= MIN_CERTAIN_ROW_COUNT ? getQuantile(heights, 0.35) : 1;
+  const rowHeight = heights.length >= MIN_CERTAIN_ROW_COUNT ? getQuantile(heights, USUAL_HEIGHT_QUANTILE) : 1;
   return createRowsBetween(suppressPeaks(lines, (line) => (isCertain(line) ? 0 : UNCERTAIN_LINE_SPACING * rowHeight)));
 }
 
