@@ -5,7 +5,6 @@ import { copyPublicFilesToDevEntry, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../.
 
 const DEV_ENTRY_DIRECTORY = fileURLToPath(new URL('../../app/dev', import.meta.url));
 const POLL_INTERVAL_MS = 250;
-const SPLIT_BUNDLE_PATH = /(?<=")\/app\/[^"\s]+\.bundle\?[^"\s]+/g;
 
 export function startMetro(port: number): ChildProcess {
   copyPublicFilesToDevEntry();
@@ -16,14 +15,7 @@ export function startMetro(port: number): ChildProcess {
   });
 }
 
-async function fetchBundle(bundleUrl: URL): Promise<string> {
-  const bundle = await fetch(bundleUrl);
-  const bundleText = await bundle.text();
-  if (!bundle.ok) throw new Error(`Metro failed to build the bundle: ${bundleText}`);
-  return bundleText;
-}
-
-/** Resolves once Metro serves the page and has built its entry bundle and the bundles split from the app. */
+/** Resolves once Metro serves the page and has built its bundle. */
 export async function waitForBundle(metroUrl: string): Promise<void> {
   let page: Response | null = null;
   while (!page?.ok) {
@@ -32,6 +24,7 @@ export async function waitForBundle(metroUrl: string): Promise<void> {
   }
   const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
   if (!bundlePath) throw new Error('The page served by Metro has no script element');
-  const splitBundlePaths = (await fetchBundle(new URL(bundlePath, metroUrl))).match(SPLIT_BUNDLE_PATH) ?? [];
-  await Promise.all(splitBundlePaths.map((splitBundlePath) => fetchBundle(new URL(splitBundlePath, metroUrl))));
+  const bundle = await fetch(new URL(bundlePath, metroUrl));
+  const bundleText = await bundle.text();
+  if (!bundle.ok) throw new Error(`Metro failed to build the bundle: ${bundleText}`);
 }
