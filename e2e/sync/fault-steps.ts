@@ -50,12 +50,13 @@ async function restoreNetwork(world, phone) {
 async function deliverSocketMessage({ server, socket, random, sharedRoundId, initialVersion }, phone) {
   if (!phone.rounds || phone.account !== phone.owner) return;
   const { version, state } = await server.db('rounds').where('id', sharedRoundId).first('version', 'state');
+  const listChangeMessages = () => socket.messages.filter((message) => message.version);
   await waitUntil(() =>
-    state === null ? socket.closeCode : (socket.messages.at(-1).version ?? initialVersion) === version,
+    state === null ? socket.closeCode : (listChangeMessages().at(-1)?.version ?? initialVersion) === version,
   );
 
   const syncedRound = phone.rounds.getRound(sharedRoundId);
-  const messages = socket.messages.filter((message) => message.version);
+  const messages = listChangeMessages();
   const nextMessage = messages.find((message) => message.version === syncedRound.snapshot?.version + 1);
   const message = random.nextBoolean(0.7) ? nextMessage : random.pickItem(messages);
   if (message) void syncedRound.receiveMessage(message);
