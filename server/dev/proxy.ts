@@ -9,7 +9,8 @@ const SQLITE_WASM_PATH = createRequire(import.meta.url).resolve('@sqlite.org/sql
 
 /** Puts the API and Metro on one origin, as the API and the browser app are in production. */
 export async function startProxy(port: number, apiUrl: string, metroUrl: string): Promise<void> {
-  const proxy = createProxyServer();
+  // Metro closes idle connections, which would fail a request that reuses one at that moment.
+  const proxy = createProxyServer({ agent: false });
   const getTarget = (request: IncomingMessage): string => (request.url?.startsWith('/api/') ? apiUrl : metroUrl);
   const server = createServer((request, response) => {
     // SQLite's worker requests its WebAssembly file from the directory of its own script.
