@@ -78,6 +78,13 @@ test('a link survives a reload of the sign-in screen', async ({ openPhone, serve
   await expect(page).toHaveURL(`/join/${invitationToken}`);
 });
 
+test('a tab opened by its link survives a reload', async ({ openPhone, server }) => {
+  const page = await openPhone(await createAccount(server, 'Alex'), '/rounds');
+  await expect(page.getByRole('heading', { name: 'No rounds yet' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'No rounds yet' })).toBeVisible();
+});
+
 test('the seventh account to sign in on one browser can save a score', async ({ openPhone, server }) => {
   const page = await openPhone(null);
   for (const number of createRange(1, 7)) {
