@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const nodeProject = {
   testEnvironment: 'node',
   extensionsToTreatAsEsm: ['.ts'],
@@ -6,6 +8,8 @@ const nodeProject = {
 };
 
 export default {
+  // Each server holds up to 15 of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     { ...nodeProject, displayName: 'core', roots: ['<rootDir>/core'] },

@@ -31,6 +31,9 @@ const test = baseTest.extend({
   },
 });
 
+// Two clusters at once can use up PostgreSQL's default 100 connections.
+test.describe.configure({ mode: 'default' });
+
 /** Blocks writes to `table`, so that a transaction can be stopped halfway. */
 async function blockTableWrites(db, table) {
   const trx = await db.transaction();
